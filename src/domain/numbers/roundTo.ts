@@ -1,0 +1,4 @@
+export function roundTo(value: number, fractionDigits: number): number {
+  const scale = 10 ** fractionDigits;
+  return Math.round(value * scale) / scale;
+}
