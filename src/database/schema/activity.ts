@@ -1,0 +1,11 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** A cache of the phone's health store, one row per day. */
+export const activityDays = sqliteTable('activityDays', {
+  localDate: text().primaryKey(),
+  steps: integer(),
+  activeKcal: real(),
+  workouts: text({ mode: 'json' }).$type<{ type: string; minutes: number }[]>().notNull(),
+});
+
+export type ActivityDay = typeof activityDays.$inferSelect;

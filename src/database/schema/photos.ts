@@ -1,0 +1,10 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { timedRecordColumns } from './columns';
+
+export const progressPhotos = sqliteTable(
+  'progressPhotos',
+  { ...timedRecordColumns, fileName: text().notNull(), pose: text() },
+  (table) => [index('progressPhotos_date').on(table.localDate, table.at)],
+);
+
+export type ProgressPhoto = typeof progressPhotos.$inferSelect;
