@@ -1,0 +1,17 @@
+import { createHash } from 'node:crypto';
+import { APPLICATION_ID } from './contract';
+
+/**
+ * Derives the identifier that the stores attach to a purchase. Apple requires a UUID, so this is a
+ * version 8 UUID over SHA-256. Changing the derivation unbinds every existing subscription.
+ */
+export function deriveAccountToken(uid: string): string {
+  const hex = createHash('sha256').update(`${APPLICATION_ID}:${uid}`).digest('hex');
+  return [
+    hex.slice(0, 8),
+    hex.slice(8, 12),
+    `8${hex.slice(13, 16)}`,
+    `8${hex.slice(17, 20)}`,
+    hex.slice(20, 32),
+  ].join('-');
+}

@@ -1,0 +1,104 @@
+import { deriveAccountToken } from './accountToken';
+import type { ClaimStore } from './claims';
+import {
+  entitlementSchema,
+  isEntitled,
+  PRODUCT_IDS,
+  type EntitlementClaim,
+  type Purchase,
+  type SyncEntitlementResponse,
+} from './contract';
+import { createCallableError } from './errors';
+import type { StoreSubscription, StoreVerifiers } from './stores/storeVerifier';
+
+interface SyncContext {
+  uid: string;
+  now: number;
+  stores: StoreVerifiers;
+  claims: ClaimStore;
+}
+
+function createEmptyClaim(status: 'none' | 'expired', now: number): EntitlementClaim {
+  return { status, trialEndsAt: null, periodEnd: null, checkedAt: now, purchase: null };
+}
+
+function isOwnProduct({ productId }: StoreSubscription): boolean {
+  return Object.values<string>(PRODUCT_IDS).includes(productId);
+}
+
+function isOwnedBy({ accountToken }: StoreSubscription, uid: string): boolean {
+  return accountToken?.toLowerCase() === deriveAccountToken(uid);
+}
+
+async function acceptSubscription(
+  subscription: StoreSubscription,
+  purchase: Purchase,
+  now: number,
+): Promise<EntitlementClaim> {
+  await subscription.acknowledge?.();
+  const { periodEnd } = subscription;
+  const hasEnded = subscription.status !== 'none' && (periodEnd === null || periodEnd <= now);
+  const status = hasEnded ? 'expired' : subscription.status;
+  const trialEndsAt = status === 'trial' ? periodEnd : null;
+  return { status, trialEndsAt, periodEnd, checkedAt: now, purchase };
+}
+
+async function verifySubmittedPurchase(
+  purchase: Purchase,
+  { uid, now, stores }: SyncContext,
+): Promise<EntitlementClaim> {
+  const subscription = await stores[purchase.store].getSubscription(purchase.reference);
+  if (!subscription || !isOwnProduct(subscription)) {
+    throw createCallableError('purchase-not-found', 'purchase.reference matches no subscription.');
+  }
+  if (!isOwnedBy(subscription, uid)) {
+    throw createCallableError('purchase-other-account', 'The purchase has another account token.');
+  }
+  return acceptSubscription(subscription, purchase, now);
+}
+
+/** A stored purchase expires when the store drops it or another account resubscribes with it. */
+async function verifyStoredPurchase(
+  purchase: Purchase,
+  { uid, now, stores }: SyncContext,
+): Promise<EntitlementClaim> {
+  const subscription = await stores[purchase.store].getSubscription(purchase.reference);
+  return subscription && isOwnedBy(subscription, uid)
+    ? acceptSubscription(subscription, purchase, now)
+    : createEmptyClaim('expired', now);
+}
+
+async function resolveClaim(
+  submittedPurchase: Purchase | null,
+  context: SyncContext,
+): Promise<EntitlementClaim> {
+  const storedClaim = await context.claims.readClaim(context.uid);
+  const storedPurchase = storedClaim?.purchase;
+
+  if (!submittedPurchase) {
+    if (storedPurchase) return verifyStoredPurchase(storedPurchase, context);
+    return createEmptyClaim(storedClaim?.status === 'expired' ? 'expired' : 'none', context.now);
+  }
+
+  const claim = await verifySubmittedPurchase(submittedPurchase, context);
+  const hasOtherStorePurchase = storedPurchase && storedPurchase.store !== submittedPurchase.store;
+  if (isEntitled(claim, context.now) || !hasOtherStorePurchase) return claim;
+  // A lapsed purchase in one store must not displace a current one in the other.
+  return verifyStoredPurchase(storedPurchase, context);
+}
+
+/** A refusal or a store failure leaves the stored claim unchanged. */
+export async function syncEntitlement(
+  purchase: Purchase | null,
+  context: SyncContext,
+): Promise<SyncEntitlementResponse> {
+  const claim = await resolveClaim(purchase, context);
+  // Without a purchase, a write could only overwrite the result of a concurrent checkout.
+  if (claim.purchase || claim.status === 'expired') {
+    await context.claims.writeClaim(context.uid, claim);
+  }
+  return {
+    entitlement: entitlementSchema.parse(claim),
+    accountToken: deriveAccountToken(context.uid),
+  };
+}
