@@ -19,19 +19,19 @@ const layerZones = LAYER_GROUPS.slice(1).map((group, index) => ({
 
 const NATIVE_LIBRARIES = {
   group: [
-    'expo-*',
-    '!expo-blur',
-    '!expo-font',
-    '!expo-image',
-    '!expo-linear-gradient',
-    '!expo-status-bar',
+    '/expo-*',
+    '!/expo-blur',
+    '!/expo-font',
+    '!/expo-image',
+    '!/expo-linear-gradient',
+    '!/expo-status-bar',
     '@notifee/*',
     '@kingstinct/*',
     '@react-native-async-storage/*',
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     'react-native-health-connect',
-    'firebase/*',
+    '/firebase/*',
   ],
   message: 'Call this library from an adapter in src/platform and reach it through Services.',
 };
