@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { SPACING } from '../../theme/layout';
+import { Stack } from '../Stack';
+
+export interface VirtualListProps<Item> {
+  items: Item[];
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState: ReactElement;
+  onEndReached?(): void;
+}
+
+/** The scrolling body of a `FixedScreen`: a virtualized column of cards. */
+export function VirtualList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: VirtualListProps<Item>): ReactElement {
+  const bottomInset = useBottomInset();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header && <Stack style={styles.item}>{header}</Stack>}
+      ListFooterComponent={footer && <Stack style={styles.item}>{footer}</Stack>}
+      ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
+      onEndReached={onEndReached}
+      // By default FlashList holds its position, which would hide a record saved at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: bottomInset + SPACING.xs }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});
