@@ -1,0 +1,43 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ThemeProvider } from './components/ThemeProvider';
+import { createFormatter } from './domain/format/formatter';
+import { FormatterContext } from './hooks/useFormatter';
+import { JournalContext } from './hooks/useJournal';
+import { useServices } from './hooks/useServices';
+import { SettingsStoreContext } from './hooks/useSettings';
+import { TimeStoreContext } from './hooks/useTime';
+import type { Session } from './services/startup/openSession';
+import { createSettingsStore } from './stores/settingsStore';
+import { createTimeStore, startTimeUpdates } from './stores/timeStore';
+
+interface SessionProviderProps {
+  session: Session;
+  children: ReactNode;
+}
+
+/** Provides the open journal, the settings and what follows from them. */
+export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
+  const { clock, lifecycle, locale, plainStorage } = useServices();
+  const [settingsStore] = useState(() => createSettingsStore(plainStorage, session.settings));
+  const [timeStore] = useState(() => createTimeStore(clock));
+  useEffect(() => startTimeUpdates(timeStore, clock, lifecycle), [timeStore, clock, lifecycle]);
+
+  const { theme, weightUnit, volumeUnit } = useStore(settingsStore, (state) => state.settings);
+  const formatter = useMemo(
+    () => createFormatter(locale, { weightUnit, volumeUnit }),
+    [locale, weightUnit, volumeUnit],
+  );
+
+  return (
+    <JournalContext value={session.journal}>
+      <SettingsStoreContext value={settingsStore}>
+        <TimeStoreContext value={timeStore}>
+          <FormatterContext value={formatter}>
+            <ThemeProvider preference={theme}>{children}</ThemeProvider>
+          </FormatterContext>
+        </TimeStoreContext>
+      </SettingsStoreContext>
+    </JournalContext>
+  );
+}

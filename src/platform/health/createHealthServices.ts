@@ -1,0 +1,5 @@
+import type { HealthServices } from '../../services/health/healthServices';
+
+export function createHealthServices(): HealthServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../../services/photos/photoServices';
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

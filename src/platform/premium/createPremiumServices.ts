@@ -1,0 +1,5 @@
+import type { PremiumServices } from '../../services/premium/premiumServices';
+
+export function createPremiumServices(): PremiumServices {
+  return {};
+}

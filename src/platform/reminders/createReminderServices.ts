@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../../services/reminders/reminderServices';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

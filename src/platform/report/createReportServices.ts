@@ -1,0 +1,5 @@
+import type { ReportServices } from '../../services/report/reportServices';
+
+export function createReportServices(): ReportServices {
+  return {};
+}

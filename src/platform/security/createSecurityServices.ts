@@ -1,0 +1,5 @@
+import type { SecurityServices } from '../../services/security/securityServices';
+
+export function createSecurityServices(): SecurityServices {
+  return {};
+}

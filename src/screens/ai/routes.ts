@@ -1,0 +1,4 @@
+export type AiRoutes = {
+  MealScanner: { localDate?: string };
+  Assistant: undefined;
+};

@@ -1,0 +1,4 @@
+export type CsvRoutes = {
+  CsvImport: undefined;
+  CsvExport: undefined;
+};

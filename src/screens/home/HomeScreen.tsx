@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/screen/Screen';
+import { Row, Stack } from '../../components/Stack';
+import { arrangeHomeCards, type HomeCardId } from '../../domain/settings/homeCards';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSetting } from '../../hooks/useSettings';
+import { useGreeting, useToday } from '../../hooks/useTime';
+import { FEATURE_AREAS } from '../../navigation/featureAreas';
+import { NewEntrySheet } from './NewEntrySheet';
+
+const HOME_CARDS: Partial<Record<HomeCardId, ComponentType>> = Object.assign(
+  {},
+  ...FEATURE_AREAS.map((area) => area.homeCards),
+);
+const BANNERS = FEATURE_AREAS.flatMap((area) => area.homeBanners ?? []);
+
+function HomeCard({ cardId }: { cardId: HomeCardId }): ReactElement | null {
+  const Card = HOME_CARDS[cardId];
+  return Card ? <Card /> : null;
+}
+
+function HomeCardRow({ cardIds }: { cardIds: HomeCardId[] }): ReactElement | ReactElement[] {
+  if (cardIds.length === 1) return cardIds.map((id) => <HomeCard key={id} cardId={id} />);
+  return (
+    <Row gap="md" align="stretch">
+      {cardIds.map((id) => (
+        <Stack key={id} isFlexible>
+          <HomeCard cardId={id} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const greeting = useGreeting();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hiddenCardIds = useSetting('hiddenHomeCards');
+  const cardIds = useSetting('homeCardOrder').filter((id) => !hiddenCardIds.includes(id));
+  return (
+    <Screen
+      title={greeting}
+      subtitle={formatter.formatDate(today, 'long')}
+      actions={
+        <>
+          <IconButton icon="add" label="New entry" onPress={() => setIsSheetOpen(true)} />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      {BANNERS.map((Banner, index) => (
+        <Banner key={index} />
+      ))}
+      {arrangeHomeCards(cardIds).map((rowIds) => (
+        <HomeCardRow key={rowIds.join()} cardIds={rowIds} />
+      ))}
+      <Button
+        label="Edit cards"
+        icon="options-outline"
+        variant="outlined"
+        isCompact
+        style={{ alignSelf: 'center' }}
+        onPress={() => navigation.navigate('HomeCards')}
+      />
+      {isSheetOpen && <NewEntrySheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export type LabsRoutes = {
+  Bloodwork: undefined;
+  LabPanelForm: { panelId?: string };
+};

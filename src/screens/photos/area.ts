@@ -1,0 +1,3 @@
+import type { FeatureArea } from '../../navigation/featureArea';
+
+export const photosArea: FeatureArea = {};

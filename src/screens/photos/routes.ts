@@ -1,0 +1,4 @@
+export type PhotosRoutes = {
+  Photos: undefined;
+  PhotoForm: { photoId?: string };
+};

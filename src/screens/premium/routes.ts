@@ -1,0 +1,3 @@
+export type PremiumRoutes = {
+  Paywall: undefined;
+};

@@ -1,0 +1,4 @@
+export type SchedulesRoutes = {
+  Schedules: undefined;
+  ScheduleForm: { scheduleId?: string; productId?: string };
+};

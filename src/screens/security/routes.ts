@@ -1,0 +1,5 @@
+export type SecurityRoutes = {
+  BackupAndImport: undefined;
+  Restore: undefined;
+  Privacy: undefined;
+};

@@ -1,0 +1,4 @@
+export type SideEffectsRoutes = {
+  SideEffects: undefined;
+  SideEffectForm: { sideEffectId?: string };
+};

@@ -1,0 +1,19 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { FaultScreen } from './FaultScreen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <FaultScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}
