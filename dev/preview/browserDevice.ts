@@ -1,0 +1,15 @@
+import type { Device } from '../../src/services/coreServices';
+
+/** A browser has no haptics, app settings or splash screen. Escape acts as the back button. */
+export const browserDevice: Device = {
+  playHaptic: () => undefined,
+  openSystemSettings: () => window.alert('On a phone, this opens the system settings.'),
+  interceptBackButton(handler) {
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key === 'Escape') handler();
+    }
+    window.addEventListener('keydown', handleKeyDown);
+    return () => window.removeEventListener('keydown', handleKeyDown);
+  },
+  hideSplashScreen: () => undefined,
+};

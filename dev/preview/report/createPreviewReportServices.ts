@@ -1,0 +1,6 @@
+import type { CoreServices } from '../../../src/services/coreServices';
+import type { ReportServices } from '../../../src/services/report/reportServices';
+
+export async function createPreviewReportServices(_core: CoreServices): Promise<ReportServices> {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { hasGoals } from '../../src/database/goalsRepository';
+import type { Services } from '../../src/services/services';
+import { openSession } from '../../src/services/startup/openSession';
+import { readTimestamp } from '../../src/stores/timeStore';
+import { seedDemoJournal } from '../demo/seedDemoJournal';
+
+/** Fills a journal that has not been onboarded with `dayCount` days of demo records. */
+export async function seedPreviewJournal(services: Services, dayCount: number): Promise<void> {
+  const { journal } = await openSession(services);
+  if (!hasGoals(journal.database)) {
+    const { clock } = services;
+    journal.write((database) =>
+      seedDemoJournal(database, {
+        now: readTimestamp(clock),
+        timeZone: clock.getTimeZone(),
+        dayCount,
+      }),
+    );
+  }
+  journal.connection.close();
+}
