@@ -4,10 +4,12 @@ import { ThemeProvider } from './components/ThemeProvider';
 import { createFormatter } from './domain/format/formatter';
 import { FormatterContext } from './hooks/useFormatter';
 import { JournalContext } from './hooks/useJournal';
+import { LockStoreContext } from './hooks/useLock';
 import { useServices } from './hooks/useServices';
 import { SettingsStoreContext } from './hooks/useSettings';
 import { TimeStoreContext } from './hooks/useTime';
 import type { Session } from './services/startup/openSession';
+import { createLockStore } from './stores/lockStore';
 import { createSettingsStore } from './stores/settingsStore';
 import { createTimeStore, startTimeUpdates } from './stores/timeStore';
 
@@ -18,10 +20,21 @@ interface SessionProviderProps {
 
 /** Provides the open journal, the settings and what follows from them. */
 export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
-  const { clock, lifecycle, locale, plainStorage } = useServices();
+  const services = useServices();
+  const { clock, lifecycle, locale, plainStorage } = services;
   const [settingsStore] = useState(() => createSettingsStore(plainStorage, session.settings));
   const [timeStore] = useState(() => createTimeStore(clock));
   useEffect(() => startTimeUpdates(timeStore, clock, lifecycle), [timeStore, clock, lifecycle]);
+  const [lockStore] = useState(() => createLockStore(services, session.settings.lockEnabled));
+  useEffect(
+    () =>
+      lifecycle.subscribe((state) =>
+        lockStore
+          .getState()
+          .handleLifecycleChange(state, settingsStore.getState().settings.lockEnabled),
+      ),
+    [lifecycle, lockStore, settingsStore],
+  );
 
   const { theme, weightUnit, volumeUnit } = useStore(settingsStore, (state) => state.settings);
   const formatter = useMemo(
@@ -34,7 +47,9 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
       <SettingsStoreContext value={settingsStore}>
         <TimeStoreContext value={timeStore}>
           <FormatterContext value={formatter}>
-            <ThemeProvider preference={theme}>{children}</ThemeProvider>
+            <LockStoreContext value={lockStore}>
+              <ThemeProvider preference={theme}>{children}</ThemeProvider>
+            </LockStoreContext>
           </FormatterContext>
         </TimeStoreContext>
       </SettingsStoreContext>

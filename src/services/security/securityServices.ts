@@ -1,1 +1,16 @@
-export type SecurityServices = object;
+import type { Documents } from './documents';
+
+/** `unavailable`: the phone has no passcode, so it cannot identify its owner. */
+export type AuthenticationResult = 'success' | 'failure' | 'unavailable';
+
+export interface DeviceAuthenticator {
+  /** Shows the system's biometric prompt, which falls back to the device passcode. */
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+export interface SecurityServices {
+  documents: Documents;
+  deviceAuthenticator: DeviceAuthenticator;
+  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+  setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
+}
