@@ -1,15 +1,6 @@
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { MealItem } from '../../domain/food/nutrients';
 import { timedRecordColumns } from './columns';
-
-/** `p`, `c` and `f` are grams of protein, carbohydrate and fat. */
-export interface MealItem {
-  name: string;
-  grams: number;
-  kcal: number;
-  p: number;
-  c: number;
-  f: number;
-}
 
 export const meals = sqliteTable(
   'meals',
