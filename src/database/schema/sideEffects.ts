@@ -10,7 +10,10 @@ export const sideEffects = sqliteTable(
     durationMin: integer(),
     notes: text().notNull(),
   },
-  (table) => [index('sideEffects_date').on(table.localDate, table.at)],
+  (table) => [
+    index('sideEffects_date').on(table.localDate, table.at),
+    index('sideEffects_symptom').on(table.symptom, table.at),
+  ],
 );
 
 export type SideEffect = typeof sideEffects.$inferSelect;

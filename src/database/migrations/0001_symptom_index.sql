@@ -1,0 +1,1 @@
+CREATE INDEX `sideEffects_symptom` ON `sideEffects` (`symptom`,`at`);
