@@ -1,0 +1,75 @@
+import { eq, isNull, sql } from 'drizzle-orm';
+import type { ProductDetails } from '../domain/doses/product';
+import { getAdjustedQuantity, type StockAdjustment } from '../domain/doses/stockStatus';
+import type { Database } from './database';
+import { findRecord } from './records';
+import { products, type Product } from './schema/doses';
+
+const NAME_ORDER = sql`${products.name} COLLATE NOCASE`;
+
+/** Lists the products that are not deleted, by name. */
+export function listActiveProducts(database: Database): Product[] {
+  return database
+    .select()
+    .from(products)
+    .where(isNull(products.deletedAt))
+    .orderBy(NAME_ORDER)
+    .all();
+}
+
+/** Includes deleted products, which history still names. */
+export function listAllProducts(database: Database): Product[] {
+  return database.select().from(products).orderBy(NAME_ORDER).all();
+}
+
+/** Also finds a deleted product. */
+export function findProduct(database: Database, id: string): Product | null {
+  return findRecord(database, products, id);
+}
+
+/** Like `findProduct`, but throws if no product has `id`. */
+export function getProduct(database: Database, id: string): Product {
+  const product = findProduct(database, id);
+  if (product === null) throw new Error(`No product has the id "${id}".`);
+  return product;
+}
+
+export function insertProduct(
+  database: Database,
+  product: ProductDetails & Pick<Product, 'id' | 'createdAt'>,
+): void {
+  database
+    .insert(products)
+    .values({ ...product, restockedQuantity: product.quantityOnHand })
+    .run();
+}
+
+export function setProductColumns(database: Database, id: string, columns: Partial<Product>): void {
+  database.update(products).set(columns).where(eq(products.id, id)).run();
+}
+
+export function updateProduct(database: Database, id: string, details: ProductDetails): void {
+  const saved = getProduct(database, id);
+  const previousPeak = saved.unit === details.unit ? saved.restockedQuantity : 0;
+  const restockedQuantity = Math.max(previousPeak, details.quantityOnHand);
+  setProductColumns(database, id, { ...details, restockedQuantity });
+}
+
+/** Changes the stock without recording a dose. `amount` is in the product's unit. */
+export function adjustStock(
+  database: Database,
+  id: string,
+  adjustment: StockAdjustment,
+  amount: number,
+): void {
+  const saved = getProduct(database, id);
+  const quantityOnHand = getAdjustedQuantity(saved.quantityOnHand, adjustment, amount);
+  const previousPeak = adjustment === 'restock' ? 0 : saved.restockedQuantity;
+  const restockedQuantity = Math.max(previousPeak, quantityOnHand);
+  setProductColumns(database, id, { quantityOnHand, restockedQuantity });
+}
+
+/** Keeps the row, so that the product's history stays readable. */
+export function deleteProduct(database: Database, id: string, deletedAt: number): void {
+  setProductColumns(database, id, { deletedAt });
+}
