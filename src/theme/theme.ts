@@ -84,7 +84,7 @@ function createTheme(colorScheme: Theme['colorScheme'], colors: Theme['colors'])
       toneCache.set(tone, toneColors);
       return toneColors;
     },
-    accentGradient: [mixColors(colors.accent, WHITE, 0.9), mixColors(colors.accent, BLACK, 0.86)],
+    accentGradient: [mixColors(colors.accent, WHITE, 0.91), mixColors(colors.accent, BLACK, 0.86)],
     scrim: applyOpacity(BLACK, isLight ? 0.4 : 0.62),
     switchThumb: WHITE,
     shadows: {
