@@ -1,4 +1,5 @@
 export type SideEffectsRoutes = {
   SideEffects: undefined;
   SideEffectForm: { sideEffectId?: string };
+  SideEffectPatterns: undefined;
 };
