@@ -1,1 +1,7 @@
-export type PhotoServices = object;
+import type { PhotoPicker } from './photoPicker';
+import type { PhotoStore } from './photoStore';
+
+export interface PhotoServices {
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+}

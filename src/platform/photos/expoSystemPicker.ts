@@ -1,0 +1,26 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import type { SystemPicker } from '../../services/photos/photoAdapters';
+
+const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'] };
+
+export const expoSystemPicker: SystemPicker = {
+  async pickImage(source) {
+    // The library picker runs outside the app and needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const asset = (await launchPicker(OPTIONS)).assets?.[0];
+    return asset ? { status: 'picked', uri: asset.uri } : { status: 'cancelled' };
+  },
+  async takePendingUri() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+  },
+};

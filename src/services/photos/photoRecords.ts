@@ -1,0 +1,30 @@
+import type { PickedPhoto } from './photoPicker';
+import type { PhotoStore } from './photoStore';
+
+/** Writes `photo`, then its record. If `writeRecord` throws, the files are removed again. */
+export async function savePhotoWithRecord(
+  photoStore: PhotoStore,
+  fileName: string,
+  photo: PickedPhoto,
+  writeRecord: () => void,
+): Promise<void> {
+  await photoStore.writePhoto(fileName, photo);
+  try {
+    writeRecord();
+  } catch (error) {
+    await photoStore.deletePhoto(fileName);
+    throw error;
+  }
+}
+
+/** Deletes the photos that no record names, such as those of a save that a crash interrupted. */
+export async function deleteOrphanedPhotos(
+  photoStore: PhotoStore,
+  listReferencedFileNames: () => string[],
+): Promise<void> {
+  const storedFileNames = await photoStore.listFileNames();
+  const referencedFileNames = new Set(listReferencedFileNames());
+  for (const fileName of storedFileNames) {
+    if (!referencedFileNames.has(fileName)) await photoStore.deletePhoto(fileName);
+  }
+}
