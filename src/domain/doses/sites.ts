@@ -27,3 +27,7 @@ export const SITES: Record<SiteCode, { label: string; side: BodySide }> = {
   glute_l: { label: 'Left glute', side: 'back' },
   glute_r: { label: 'Right glute', side: 'back' },
 };
+
+export function listSites(side: BodySide): SiteCode[] {
+  return SITE_CODES.filter((code) => SITES[code].side === side);
+}

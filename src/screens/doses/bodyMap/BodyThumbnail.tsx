@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getFigureHeight, getSitePosition } from '../../../domain/doses/siteGeometry';
+import { SITES, type SiteCode } from '../../../domain/doses/sites';
+import { useSetting } from '../../../hooks/useSettings';
+import { RADIUS } from '../../../theme/layout';
+import type { Tone } from '../../../theme/theme';
+import { createStylesHook, useTheme } from '../../../theme/useTheme';
+import { Silhouette } from './Silhouette';
+
+const DOT_SIZE = 14;
+
+interface BodyThumbnailProps {
+  /** The figure shows the side of the first marker, and omits markers on the other side. */
+  markers: { siteCode: SiteCode; tone: Tone }[];
+  height: number;
+}
+
+/** Decorative: the text beside it names the sites. */
+export function BodyThumbnail({ markers, height }: BodyThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const figure = useSetting('bodyFigure');
+  const side = markers[0] ? SITES[markers[0].siteCode].side : 'front';
+  const scale = height / getFigureHeight(figure);
+  return (
+    <View aria-hidden>
+      <Silhouette figure={figure} side={side} scale={scale} />
+      {markers
+        .filter(({ siteCode }) => SITES[siteCode].side === side)
+        .map(({ siteCode, tone }, index) => {
+          const { x, y } = getSitePosition(figure, siteCode, scale);
+          return (
+            <View
+              key={index}
+              style={[styles.dot, { left: x, top: y, backgroundColor: colors[tone] }]}
+            />
+          );
+        })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+}));
