@@ -6,12 +6,14 @@ import { injections, products } from '../../src/database/schema/doses';
 import { meals, waterLogs } from '../../src/database/schema/food';
 import { labMarkers, labPanels } from '../../src/database/schema/labs';
 import { bodyMetrics, sleepLogs } from '../../src/database/schema/progress';
+import { scheduleVersions } from '../../src/database/schema/schedules';
 import { sideEffects } from '../../src/database/schema/sideEffects';
 import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import { listDemoDays, type DemoDay, type DemoOptions } from './demoDay';
 import { createDemoInjections, createDemoProducts } from './demoDoses';
 import { createDemoMeals, createDemoWaterLogs } from './demoFood';
 import { createDemoLabs } from './demoLabs';
+import { createDemoSchedules } from './demoSchedules';
 import {
   createDemoActivityDay,
   createDemoBodyMetrics,
@@ -52,6 +54,7 @@ export function seedDemoJournal(database: Database, options: DemoOptions): void 
   const labs = createDemoLabs(days, random);
 
   insertRecords(database, products, createDemoProducts(now));
+  insertRecords(database, scheduleVersions, createDemoSchedules(options));
   insertRecords(database, injections, createDemoInjections(days, random));
   insertRecords(database, sleepLogs, nights);
   insertRecords(

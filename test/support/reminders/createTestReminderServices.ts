@@ -1,6 +1,8 @@
-import type { ReminderServices } from '../../../src/services/reminders/reminderServices';
+import { createMemoryReminders, type MemoryReminders } from '../../../dev/standIns/memoryReminders';
 import type { TestCoreServices } from '../createTestCoreServices';
 
-export function createTestReminderServices(_core: TestCoreServices): ReminderServices {
-  return {};
+export function createTestReminderServices(_core: TestCoreServices): {
+  reminders: MemoryReminders;
+} {
+  return { reminders: createMemoryReminders() };
 }
