@@ -6,6 +6,7 @@ import { ICON_FONT_SOURCES } from './components/Icon';
 import { ThemeProvider } from './components/ThemeProvider';
 import { ServicesContext } from './hooks/useServices';
 import { JournalNavigator } from './navigation/JournalNavigator';
+import { LockGate } from './screens/lock/LockGate';
 import { ErrorBoundary } from './screens/startup/ErrorBoundary';
 import { FaultScreen } from './screens/startup/FaultScreen';
 import type { Services } from './services/services';
@@ -36,7 +37,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
                 <FaultScreen onRetry={() => setSession('opening')} />
               ) : (
                 <SessionProvider session={session}>
-                  <JournalNavigator />
+                  <LockGate>
+                    <JournalNavigator />
+                  </LockGate>
                 </SessionProvider>
               )}
             </ErrorBoundary>

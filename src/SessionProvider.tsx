@@ -23,18 +23,9 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   const services = useServices();
   const { clock, lifecycle, locale, plainStorage } = services;
   const [settingsStore] = useState(() => createSettingsStore(plainStorage, session.settings));
+  const [lockStore] = useState(() => createLockStore(services, session.settings.lockEnabled));
   const [timeStore] = useState(() => createTimeStore(clock));
   useEffect(() => startTimeUpdates(timeStore, clock, lifecycle), [timeStore, clock, lifecycle]);
-  const [lockStore] = useState(() => createLockStore(services, session.settings.lockEnabled));
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) =>
-        lockStore
-          .getState()
-          .handleLifecycleChange(state, settingsStore.getState().settings.lockEnabled),
-      ),
-    [lifecycle, lockStore, settingsStore],
-  );
 
   const { theme, weightUnit, volumeUnit } = useStore(settingsStore, (state) => state.settings);
   const formatter = useMemo(

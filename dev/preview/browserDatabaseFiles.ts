@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { createStore, entries, set } from 'idb-keyval';
+import { createStore, del, entries, set } from 'idb-keyval';
 import initSqlJs, { type Database } from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { SqlConnection, SqlValue } from '../../src/database/sqlConnection';
@@ -43,16 +43,56 @@ function createConnection(
   };
 }
 
+/** sql.js has no cipher. This checksum in `user_version` lets it reject a wrong passphrase. */
+function computeChecksum(passphrase: string): number {
+  return [...passphrase].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) | 0, 1);
+}
+
 /** sql.js databases, unencrypted, kept in IndexedDB. */
 export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
   const files = new Map(await entries<string, Uint8Array>(fileStore));
+
+  function readFile(fileName: string): Uint8Array<ArrayBuffer> {
+    return Uint8Array.from(files.get(fileName) ?? []);
+  }
+
+  function writeFile(fileName: string, bytes: Uint8Array): void {
+    files.set(fileName, bytes);
+    void set(fileName, bytes, fileStore);
+  }
+
+  function deleteFile(fileName: string): void {
+    files.delete(fileName);
+    void del(fileName, fileStore);
+  }
+
+  function openFile(fileName: string): SqlConnection {
+    const database = new sqlJs.Database(readFile(fileName));
+    return createConnection(database, (bytes) => writeFile(fileName, bytes));
+  }
+
   return {
     exists: (fileName) => files.has(fileName),
-    open: (fileName) =>
-      createConnection(new sqlJs.Database(files.get(fileName)), (bytes) => {
-        files.set(fileName, bytes);
-        void set(fileName, bytes, fileStore);
-      }),
+    open: openFile,
+    openWithPassphrase(fileName, passphrase) {
+      const connection = openFile(fileName);
+      const checksum = computeChecksum(passphrase);
+      if (!files.has(fileName)) connection.execute(`PRAGMA user_version = ${checksum}`, []);
+      if (connection.execute('PRAGMA user_version', []).rows[0]?.[0] !== checksum) {
+        throw new Error('file is not a database');
+      }
+      return connection;
+    },
+    delete: deleteFile,
+    rename(fileName, newFileName) {
+      writeFile(newFileName, readFile(fileName));
+      deleteFile(fileName);
+    },
+    async copyFrom(sourceUri, fileName) {
+      const response = await fetch(sourceUri);
+      writeFile(fileName, new Uint8Array(await response.arrayBuffer()));
+    },
+    getUri: (fileName) => URL.createObjectURL(new Blob([readFile(fileName)])),
   };
 }

@@ -1,4 +1,5 @@
 import { createDatabase, type Database } from './database';
+import { ignoreRedundantRollback } from './ignoreRedundantRollback';
 import type { SqlConnection } from './sqlConnection';
 
 /** A new object after each write, so that a query can depend on its identity. */
@@ -18,7 +19,7 @@ export interface Journal {
 }
 
 export function createJournal(connection: SqlConnection): Journal {
-  const database = createDatabase(connection);
+  const database = createDatabase(ignoreRedundantRollback(connection));
   const listeners = new Set<() => void>();
   let revision: JournalRevision = { database };
 

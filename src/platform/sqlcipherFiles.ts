@@ -1,7 +1,13 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../database/sqlConnection';
-import { CipherInactiveError, type DatabaseFiles } from '../services/databaseFiles';
+import {
+  CipherInactiveError,
+  formatPassphrasePragma,
+  formatRawKeyPragma,
+  listDatabaseFileNames,
+  type DatabaseFiles,
+} from '../services/databaseFiles';
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
@@ -25,15 +31,41 @@ function isCipherActive(connection: SqlConnection): boolean {
   );
 }
 
+function openWithKey(fileName: string, keyPragma: string): SqlConnection {
+  // A cached connection would outlive the deletion or replacement of its file.
+  const connection = createConnection(openDatabaseSync(fileName, { useNewConnection: true }));
+  connection.execute(keyPragma, []);
+  if (!isCipherActive(connection)) {
+    connection.close();
+    throw new CipherInactiveError(`SQLCipher is not active for ${fileName}`);
+  }
+  return connection;
+}
+
+/** expo-sqlite reports a path, and expo-file-system takes a URI. */
+function getDirectory(): Directory {
+  return new Directory(`file://${defaultDatabaseDirectory}`);
+}
+
+function getFile(fileName: string): File {
+  return new File(getDirectory(), fileName);
+}
+
 export const sqlcipherFiles: DatabaseFiles = {
-  exists: (fileName) => new File(`file://${defaultDatabaseDirectory}`, fileName).exists,
-  open(fileName, hexKey) {
-    const connection = createConnection(openDatabaseSync(fileName));
-    connection.execute(`PRAGMA key = "x'${hexKey}'"`, []);
-    if (!isCipherActive(connection)) {
-      connection.close();
-      throw new CipherInactiveError(`SQLCipher is not active for ${fileName}`);
+  exists: (fileName) => getFile(fileName).exists,
+  open: (fileName, hexKey) => openWithKey(fileName, formatRawKeyPragma(hexKey)),
+  openWithPassphrase: (fileName, passphrase) =>
+    openWithKey(fileName, formatPassphrasePragma(passphrase)),
+  delete(fileName) {
+    // expo-sqlite's deleteDatabaseSync leaves the side files behind.
+    for (const file of listDatabaseFileNames(fileName).map(getFile)) {
+      if (file.exists) file.delete();
     }
-    return connection;
   },
+  rename: (fileName, newFileName) => getFile(fileName).rename(newFileName),
+  async copyFrom(sourceUri, fileName) {
+    getDirectory().create({ idempotent: true });
+    await new File(sourceUri).copy(getFile(fileName));
+  },
+  getUri: (fileName) => getFile(fileName).uri,
 };

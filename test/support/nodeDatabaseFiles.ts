@@ -1,8 +1,13 @@
 import BetterSqlite from 'better-sqlite3-multiple-ciphers';
-import { existsSync } from 'node:fs';
+import { copyFileSync, existsSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlConnection, SqlValue } from '../../src/database/sqlConnection';
-import type { DatabaseFiles } from '../../src/services/databaseFiles';
+import {
+  formatPassphrasePragma,
+  formatRawKeyPragma,
+  listDatabaseFileNames,
+  type DatabaseFiles,
+} from '../../src/services/databaseFiles';
 
 export function createNodeConnection(database: BetterSqlite.Database): SqlConnection {
   return {
@@ -26,16 +31,27 @@ export function createNodeConnection(database: BetterSqlite.Database): SqlConnec
   };
 }
 
-/** Files in `directory`, in the SQLCipher 4 format that the phone writes. */
+/** Files in `directory`, in the SQLCipher 4 format that the phone writes. URIs are plain paths. */
 export function createNodeDatabaseFiles(directory: string): DatabaseFiles {
+  const getPath = (fileName: string): string => join(directory, fileName);
+
+  function openWithKey(fileName: string, keyPragma: string): SqlConnection {
+    const database = new BetterSqlite(getPath(fileName));
+    database.pragma("cipher = 'sqlcipher'");
+    database.pragma('legacy = 4');
+    database.exec(keyPragma);
+    return createNodeConnection(database);
+  }
+
   return {
-    exists: (fileName) => existsSync(join(directory, fileName)),
-    open(fileName, hexKey) {
-      const database = new BetterSqlite(join(directory, fileName));
-      database.pragma("cipher = 'sqlcipher'");
-      database.pragma('legacy = 4');
-      database.pragma(`key = "x'${hexKey}'"`);
-      return createNodeConnection(database);
-    },
+    exists: (fileName) => existsSync(getPath(fileName)),
+    open: (fileName, hexKey) => openWithKey(fileName, formatRawKeyPragma(hexKey)),
+    openWithPassphrase: (fileName, passphrase) =>
+      openWithKey(fileName, formatPassphrasePragma(passphrase)),
+    delete: (fileName) =>
+      listDatabaseFileNames(fileName).forEach((name) => rmSync(getPath(name), { force: true })),
+    rename: (fileName, newFileName) => renameSync(getPath(fileName), getPath(newFileName)),
+    copyFrom: async (sourceUri, fileName) => copyFileSync(sourceUri, getPath(fileName)),
+    getUri: getPath,
   };
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ListCard } from '../../components/lists/ListCard';
 import { Screen } from '../../components/screen/Screen';
 import type { RouteProps } from '../../navigation/routes';
+import { LockSwitch } from '../lock/LockSwitch';
 import { UnitsCard } from '../settings/UnitsCard';
 
 export function PreferencesScreen({ navigation }: RouteProps<'Preferences'>): ReactElement {
@@ -14,6 +16,9 @@ export function PreferencesScreen({ navigation }: RouteProps<'Preferences'>): Re
       }
     >
       <UnitsCard />
+      <ListCard label="Privacy">
+        <LockSwitch />
+      </ListCard>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppMark } from '../../components/AppMark';
+import { Backdrop } from '../../components/screen/Backdrop';
+import { Stack } from '../../components/Stack';
+import { useLockStore } from '../../hooks/useLock';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSettings';
+import { LockScreen } from './LockScreen';
+
+function AppSwitcherCover(): ReactElement {
+  return (
+    <Backdrop>
+      <Stack isFlexible align="center" justify="center">
+        <AppMark size={96} />
+      </Stack>
+    </Backdrop>
+  );
+}
+
+/** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
+export function LockGate({ children }: PropsWithChildren): ReactElement {
+  const { lifecycle, setAppSwitcherProtection } = useServices();
+  const isLockEnabled = useSetting('lockEnabled');
+  const { isLocked, lifecycleState, handleLifecycleChange } = useStore(useLockStore());
+
+  useEffect(() => {
+    handleLifecycleChange(lifecycle.getState(), isLockEnabled);
+    return lifecycle.subscribe((state) => handleLifecycleChange(state, isLockEnabled));
+  }, [lifecycle, handleLifecycleChange, isLockEnabled]);
+
+  useEffect(() => {
+    void setAppSwitcherProtection(isLockEnabled);
+  }, [setAppSwitcherProtection, isLockEnabled]);
+
+  const isCovered = isLocked || (isLockEnabled && lifecycleState !== 'active');
+  return (
+    <>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[styles.content, isCovered && styles.covered]}
+      >
+        {children}
+      </View>
+      {isCovered && (
+        <View style={StyleSheet.absoluteFill}>
+          {isLocked ? <LockScreen /> : <AppSwitcherCover />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  covered: { pointerEvents: 'none' },
+});
