@@ -1,4 +1,5 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { COMPARATORS } from '../../domain/labs/labResult';
 
 export const labPanels = sqliteTable(
   'labPanels',
@@ -15,10 +16,10 @@ export const labMarkers = sqliteTable(
       .references(() => labPanels.id, { onDelete: 'cascade' }),
     sortIndex: integer().notNull(),
     name: text().notNull(),
-    /** `name` trimmed and in lower case. Results with one key are one marker. */
+    /** `toNameKey(name)`. Results with one key are one marker. */
     nameKey: text().notNull(),
     /** Set for a result such as `<0.5`. */
-    comparator: text({ enum: ['<', '<=', '>', '>='] }),
+    comparator: text({ enum: COMPARATORS }),
     value: real().notNull(),
     unit: text().notNull(),
     refLow: real(),
