@@ -13,3 +13,9 @@ export const MIN_FOOD_IMAGE_BYTES = 2_000;
 export function createFailureTrigger(reason: (typeof MODEL_FAILURES)[number]): string {
   return `[${reason}]`;
 }
+
+export function findTriggeredFailure(
+  question: string,
+): (typeof MODEL_FAILURES)[number] | undefined {
+  return MODEL_FAILURES.find((reason) => question.includes(createFailureTrigger(reason)));
+}
