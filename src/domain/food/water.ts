@@ -9,4 +9,3 @@ export const waterLogSchema = timestampSchema.extend({
   ml: z.number('Enter an amount.').min(min, RANGE_MESSAGE).max(max, RANGE_MESSAGE),
 });
 
-export type WaterLogValues = z.infer<typeof waterLogSchema>;

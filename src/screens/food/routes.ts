@@ -1,4 +1,6 @@
 export type FoodRoutes = {
-  MealForm: { mealId?: string; localDate?: string };
+  MealForm: { mealId?: string; localDate?: string; name?: string };
+  RepeatMeal: { localDate?: string };
   WaterForm: { waterLogId?: string; localDate?: string };
+  QuickWater: undefined;
 };

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Directions, Gesture, GestureDetector, type FlingGesture } from 'react-native-gesture-handler';
+import { AppText } from '../../components/AppText';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Touchable } from '../../components/Touchable';
+import { getGoals } from '../../database/goalsRepository';
+import { listDailyNutrition } from '../../database/mealsRepository';
+import { getStripRange, STRIP_DAY_COUNT } from '../../domain/food/getStripRange';
+import { addDays, listDates, type LocalDate } from '../../domain/time/localDate';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useJournalQuery } from '../../hooks/useJournalQuery';
+import { useToday } from '../../hooks/useTime';
+import { RADIUS, SPACING } from '../../theme/layout';
+import { createStylesHook } from '../../theme/useTheme';
+
+interface WeekStripProps {
+  selectedDate: LocalDate;
+  /** A swipe toward the next week can give a future date. */
+  onSelect(localDate: LocalDate): void;
+}
+
+/** Seven days, each in a ring of its calories. A swipe moves by one week. */
+export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElement {
+  const styles = useStyles();
+  const { formatDate, formatNumber } = useFormatter();
+  const range = getStripRange(selectedDate, useToday());
+  const days = useJournalQuery(listDailyNutrition, range);
+  const goals = useJournalQuery(getGoals);
+
+  function createWeekFling(direction: number, weekOffset: number): FlingGesture {
+    return Gesture.Fling()
+      .direction(direction)
+      .runOnJS(true)
+      .onStart(() => onSelect(addDays(selectedDate, weekOffset * STRIP_DAY_COUNT)));
+  }
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(
+        createWeekFling(Directions.RIGHT, -1),
+        createWeekFling(Directions.LEFT, 1),
+      )}
+    >
+      <View role="radiogroup" aria-label="Day" collapsable={false} style={styles.strip}>
+        {listDates(range).map((localDate) => {
+          const kcal = days.find((day) => day.localDate === localDate)?.kcal;
+          const summary = kcal === undefined ? 'no meals' : `${formatNumber(kcal)} kcal`;
+          const isSelected = localDate === selectedDate;
+          return (
+            <Touchable
+              key={localDate}
+              role="radio"
+              aria-label={`${formatDate(localDate, 'long')}, ${summary}`}
+              aria-checked={isSelected}
+              onPress={() => onSelect(localDate)}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <AppText
+                variant="small"
+                color={isSelected ? 'accent' : 'secondary'}
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+              >
+                {formatDate(localDate, 'weekday')}
+              </AppText>
+              <ProgressRing value={kcal ?? 0} max={goals.kcal} size={36} strokeWidth={3}>
+                <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
+                  {Number(localDate.slice(-2))}
+                </AppText>
+              </ProgressRing>
+            </Touchable>
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  strip: { flexDirection: 'row' },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: 6,
+    borderRadius: RADIUS.button,
+  },
+  selectedDay: { backgroundColor: colors.card, boxShadow: shadows.card },
+}));

@@ -1,0 +1,18 @@
+import { deleteMeal } from '../../../database/mealsRepository';
+import type { Meal } from '../../../database/schema/food';
+import type { Deletion } from '../../../hooks/useDeletion';
+import { useJournal } from '../../../hooks/useJournal';
+import { useServices } from '../../../hooks/useServices';
+
+export function useMealDeletion(): (meal: Meal) => Deletion {
+  const journal = useJournal();
+  const { photoStore } = useServices();
+  return ({ id, photoFileName }) => ({
+    noun: 'meal',
+    consequence: photoFileName ? 'Its photo is deleted too. This cannot be undone.' : undefined,
+    async onDelete() {
+      journal.write((database) => deleteMeal(database, id));
+      if (photoFileName) await photoStore.deletePhoto(photoFileName);
+    },
+  });
+}
