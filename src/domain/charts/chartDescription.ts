@@ -34,8 +34,10 @@ export interface XAxis {
 
 export interface YAxis {
   formatTick(value: number): string;
-  /** Values that the axis covers besides the data, such as 0, or both ends of a rating scale. */
+  /** Values that the axis covers besides the data, such as 0. */
   includedValues?: number[];
+  /** Ascending ticks for a bounded scale. They must enclose the data. */
+  fixedTicks?: number[];
   /** The smallest distance between ticks: 1 for counts, 0.1 for labels with one decimal. */
   minStep?: number;
   title?: string;

@@ -49,6 +49,7 @@ function trimResidue(value: number): number {
 
 /** Ascending round ticks, about `intervalCount` steps apart, whose ends enclose `values`. */
 export function listValueTicks(values: number[], axis: YAxis, intervalCount: number): number[] {
+  if (axis.fixedTicks) return axis.fixedTicks;
   const [min, max] = widenExtent(getExtent([...values, ...(axis.includedValues ?? [])]));
   const step = getRoundStep(Math.max((max - min) / intervalCount, axis.minStep ?? 0));
   const firstIndex = Math.floor(trimResidue(min / step));

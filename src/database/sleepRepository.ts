@@ -1,0 +1,77 @@
+import { and, gt, lt, max, ne, sql, sum } from 'drizzle-orm';
+import type { DailySeries } from '../domain/charts/dailySeries';
+import { toSleepColumns, type SleepEntry, type SleepPeriod } from '../domain/sleep/sleepLog';
+import { averageSleepTimes, type SleepTimes } from '../domain/sleep/sleepTimes';
+import { addDays, type DateRange } from '../domain/time/localDate';
+import type { Database } from './database';
+import { deleteRecord, findRecord, isInRange, orderNewestFirst, upsertRecord } from './records';
+import { sleepLogs, type SleepLog } from './schema/progress';
+import { selectDailySeries } from './selectDailySeries';
+
+export function findSleepLog(database: Database, id: string): SleepLog | null {
+  return findRecord(database, sleepLogs, id);
+}
+
+export function saveSleepLog(database: Database, id: string, entry: SleepEntry): void {
+  upsertRecord(database, sleepLogs, { id, ...toSleepColumns(entry) });
+}
+
+export function deleteSleepLog(database: Database, id: string): void {
+  deleteRecord(database, sleepLogs, id);
+}
+
+/** Newest first. */
+export function listSleepLogs(database: Database, limit: number): SleepLog[] {
+  return database
+    .select()
+    .from(sleepLogs)
+    .orderBy(...orderNewestFirst(sleepLogs))
+    .limit(limit)
+    .all();
+}
+
+/** Whether a sleep other than `ignoredId` shares time with `period`. */
+export function hasOverlappingSleep(
+  database: Database,
+  { bed, wake }: SleepPeriod,
+  ignoredId: string,
+): boolean {
+  // The dates only narrow the search to the index. Their margin allows for any time zone.
+  const nearbyDates = { from: addDays(bed.localDate, -2), to: addDays(wake.localDate, 3) };
+  const overlaps = and(lt(sleepLogs.bedAt, wake.at), gt(sleepLogs.at, bed.at));
+  const row = database
+    .select({ id: sleepLogs.id })
+    .from(sleepLogs)
+    .where(and(isInRange(sleepLogs, nearbyDates), overlaps, ne(sleepLogs.id, ignoredId)))
+    .get();
+  return row !== undefined;
+}
+
+/** The minutes slept on each wake date, naps included. */
+export function getSleepDurationSeries(database: Database, range: DateRange): DailySeries {
+  const minutes = sum(sleepLogs.durationMin);
+  return selectDailySeries(database, sleepLogs, minutes, isInRange(sleepLogs, range));
+}
+
+/** Weighted by duration, so that a nap counts for less than the night. */
+export function getSleepQualitySeries(database: Database, range: DateRange): DailySeries {
+  const { quality, durationMin } = sleepLogs;
+  const meanQuality = sql`total(${quality} * ${durationMin}) / sum(${durationMin})`;
+  return selectDailySeries(database, sleepLogs, meanQuality, isInRange(sleepLogs, range));
+}
+
+/** The mean bedtime and wake time of each day's longest sleep. */
+export function getUsualSleepTimes(database: Database, range: DateRange): SleepTimes | null {
+  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
+  const nights = database
+    .select({
+      bedTime: sleepLogs.bedLocalTime,
+      wakeTime: sleepLogs.localTime,
+      durationMin: max(sleepLogs.durationMin),
+    })
+    .from(sleepLogs)
+    .where(isInRange(sleepLogs, range))
+    .groupBy(sleepLogs.localDate)
+    .all();
+  return averageSleepTimes(nights);
+}

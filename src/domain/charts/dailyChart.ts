@@ -1,0 +1,67 @@
+import type { Formatter } from '../format/formatter';
+import { toDayNumber, type DateRange } from '../time/localDate';
+import type { ChartColor, ChartDescription, Layer, YAxis } from './chartDescription';
+import { bucketSeries, describeBucket, getMeanValue, type DailySeries } from './dailySeries';
+import { getExtent } from './valueScale';
+import { createDateAxis } from './xAxes';
+
+export interface DailyChartInput {
+  series: DailySeries;
+  range: DateRange;
+  formatter: Formatter;
+}
+
+interface DailyChartStyle {
+  /** Starts the summary. */
+  name: string;
+  type: 'bars' | 'line';
+  color: ChartColor;
+  yAxis: YAxis;
+  formatValue(value: number): string;
+}
+
+function summarizeSeries({ series, formatter }: DailyChartInput, style: DailyChartStyle): string {
+  const mean = getMeanValue(series);
+  if (mean === null) return `${style.name}: no entries in this period.`;
+  const [min, max] = getExtent(series.map(({ y }) => y)).map((value) => style.formatValue(value));
+  const days = formatter.formatCount(series.length, 'day');
+  return `${style.name} on ${days}: average ${style.formatValue(mean)}, lowest ${min}, highest ${max}.`;
+}
+
+/** A chart of one value a day. Long ranges show averages, and days without a value stay blank. */
+export function createDailyChart(input: DailyChartInput, style: DailyChartStyle): ChartDescription {
+  const { series, range, formatter } = input;
+  const { color } = style;
+  const { span, points } = bucketSeries(series, range);
+  // The first bucket can begin before the range. Only a bar widens the axis to fit.
+  const minX = style.type === 'bars' ? -Infinity : toDayNumber(range.from);
+  const visiblePoints = points.map(({ x, y }) => ({ x: Math.max(x, minX), y }));
+  const layers: Layer[] =
+    style.type === 'bars'
+      ? [{ type: 'bars', points, color, span, highlightedX: points.at(-1)?.x }]
+      : [
+          {
+            type: 'line',
+            points: visiblePoints,
+            color,
+            isSmooth: true,
+            hasArea: true,
+            maxGap: span,
+          },
+          { type: 'points', points: visiblePoints, color, size: 'medium' },
+          { type: 'points', points: visiblePoints.slice(-1), color },
+        ];
+  return {
+    summary: summarizeSeries(input, style),
+    xAxis: createDateAxis(range, formatter),
+    yAxis: style.yAxis,
+    layers,
+    readout: {
+      points: visiblePoints,
+      describePoint: ({ x, y }, index) => ({
+        value: style.formatValue(y),
+        caption: describeBucket(points[index]?.x ?? x, span, range, formatter),
+      }),
+    },
+  };
+}
