@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Formatter } from '../format/formatter';
 import { createOptionalDecimalSchema, describeDecimalError } from '../numbers/decimalSchemas';
-import type { DecimalSeparator } from '../numbers/parseDecimal';
+import { parseDecimal, type DecimalSeparator } from '../numbers/parseDecimal';
 import type { LocalDate } from '../time/localDate';
+import { getLabFlag, type LabFlag } from './labFlag';
 import {
   labMarkerSchema,
   labPanelSchema,
@@ -48,7 +49,7 @@ function createLabValueSchema(separator: DecimalSeparator): z.ZodType<LabValue, 
   });
 }
 
-export function createMarkerFieldsSchema(
+function createMarkerFieldsSchema(
   separator: DecimalSeparator,
 ): z.ZodType<LabMarkerValues, MarkerFields> {
   const limitSchema = createOptionalDecimalSchema(separator);
@@ -101,4 +102,19 @@ export function toLabPanelFormValues(
 
 export function hasEqualDetails(first: MarkerDetailFields, second: MarkerDetailFields): boolean {
   return DETAIL_FIELD_NAMES.every((fieldName) => first[fieldName] === second[fieldName]);
+}
+
+/** The flag of a marker while it is typed. It is `noRange` until the result can be read. */
+export function previewLabFlag(fields: MarkerFields, separator: DecimalSeparator): LabFlag {
+  const labValue = parseLabValue(fields.value, separator);
+  if (labValue === null) return 'noRange';
+  return getLabFlag({
+    ...labValue,
+    refLow: parseDecimal(fields.refLow, separator),
+    refHigh: parseDecimal(fields.refHigh, separator),
+  });
+}
+
+export function isBlankMarker(fields: MarkerFields): boolean {
+  return Object.values(fields).every((text) => text.trim() === '');
 }

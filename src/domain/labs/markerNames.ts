@@ -1,6 +1,7 @@
-import { toNameKey } from './labResult';
+import { isFlagged } from './labFlag';
+import { toNameKey, type LabResult } from './labResult';
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 5;
 
 /** Names only: units and ranges differ between labs, so the app supplies none. */
 const COMMON_MARKER_NAMES = [
@@ -37,14 +38,20 @@ const COMMON_MARKER_NAMES = [
 
 /**
  * Completes `text` from the user's own names, then from the common ones. A name that starts with
- * the text precedes one that only contains it, and a name that is already typed is left out.
+ * the text precedes one that only contains it, and `usedNames` are left out.
  */
-export function suggestMarkerNames(text: string, ownNames: string[]): string[] {
+export function suggestMarkerNames(
+  text: string,
+  ownNames: string[],
+  usedNames: string[],
+): string[] {
   const query = toNameKey(text);
+  const usedKeys = new Set(usedNames.map(toNameKey));
   const namesByKey = new Map<string, string>();
   for (const name of [...ownNames, ...COMMON_MARKER_NAMES]) {
     const key = toNameKey(name);
-    if (key !== query && key.includes(query) && !namesByKey.has(key)) namesByKey.set(key, name);
+    if (key.includes(query) && !usedKeys.has(key) && !namesByKey.has(key))
+      namesByKey.set(key, name);
   }
   const matches = [...namesByKey];
   return [
@@ -53,4 +60,11 @@ export function suggestMarkerNames(text: string, ownNames: string[]): string[] {
   ]
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(([, name]) => name);
+}
+
+/** The results whose name contains `text`, the flagged ones first. */
+export function searchMarkers(results: LabResult[], text: string): LabResult[] {
+  const query = toNameKey(text);
+  const matches = results.filter(({ nameKey }) => nameKey.includes(query));
+  return [...matches.filter(isFlagged), ...matches.filter((result) => !isFlagged(result))];
 }

@@ -1,3 +1,14 @@
 import type { FeatureArea } from '../../navigation/featureArea';
+import { BloodworkScreen } from './BloodworkScreen';
+import { LabMarkerScreen } from './LabMarkerScreen';
+import { LabPanelFormScreen } from './LabPanelFormScreen';
+import { LabPanelScreen } from './LabPanelScreen';
 
-export const labsArea: FeatureArea = {};
+export const labsArea: FeatureArea = {
+  screens: {
+    Bloodwork: BloodworkScreen,
+    LabMarker: LabMarkerScreen,
+    LabPanel: LabPanelScreen,
+    LabPanelForm: LabPanelFormScreen,
+  },
+};

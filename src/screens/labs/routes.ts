@@ -1,4 +1,6 @@
 export type LabsRoutes = {
   Bloodwork: undefined;
+  LabMarker: { nameKey: string };
+  LabPanel: { panelId: string };
   LabPanelForm: { panelId?: string };
 };
