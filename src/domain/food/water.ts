@@ -8,4 +8,3 @@ const RANGE_MESSAGE = `Enter between ${min} and ${max} ml.`;
 export const waterLogSchema = timestampSchema.extend({
   ml: z.number('Enter an amount.').min(min, RANGE_MESSAGE).max(max, RANGE_MESSAGE),
 });
-

@@ -21,7 +21,7 @@ const COMMON_SYMPTOMS = [
 ];
 
 /** Two spellings with the same key are one symptom. */
-export function toSymptomKey(symptom: string): string {
+function toSymptomKey(symptom: string): string {
   return symptom.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
@@ -43,6 +43,14 @@ export function findKnownSymptom(knownSymptoms: string[], text: string): string 
 export function searchSymptoms(knownSymptoms: string[], text: string): string[] {
   const key = toSymptomKey(text);
   return knownSymptoms.filter((symptom) => toSymptomKey(symptom).includes(key));
+}
+
+export function filterBySymptom<Entry extends { symptom: string }>(
+  entries: Entry[],
+  symptom: string,
+): Entry[] {
+  const key = toSymptomKey(symptom);
+  return entries.filter((entry) => toSymptomKey(entry.symptom) === key);
 }
 
 export interface SymptomSummary {

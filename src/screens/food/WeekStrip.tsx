@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Directions, Gesture, GestureDetector, type FlingGesture } from 'react-native-gesture-handler';
+import {
+  Directions,
+  Gesture,
+  GestureDetector,
+  type FlingGesture,
+} from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';

@@ -1,4 +1,5 @@
 import type { FeatureArea } from '../../navigation/featureArea';
+import { PatternsScreen } from './patterns/PatternsScreen';
 import { SideEffectFormScreen } from './SideEffectFormScreen';
 import { SideEffectsScreen } from './SideEffectsScreen';
 
@@ -6,5 +7,6 @@ export const sideEffectsArea: FeatureArea = {
   screens: {
     SideEffects: SideEffectsScreen,
     SideEffectForm: SideEffectFormScreen,
+    SideEffectPatterns: PatternsScreen,
   },
 };

@@ -3,6 +3,7 @@ import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { TimestampField } from '../../../components/forms/TimestampField';
+import { StoredPhotoImage } from '../../../components/photos/PhotoImage';
 import { findMeal, saveMeal } from '../../../database/mealsRepository';
 import { createMealFormSchema, toNutrientTexts } from '../../../domain/food/mealForm';
 import { pickTimestamp } from '../../../domain/time/timestamp';
@@ -45,7 +46,20 @@ export function MealFormScreen({ route }: RouteProps<'MealForm'>): ReactElement 
       }}
     >
       <Card>
-        <TextField control={form.control} name="name" label="Name" placeholder="What did you eat?" />
+        {meal?.photoFileName ? (
+          <StoredPhotoImage
+            fileName={meal.photoFileName}
+            variant="full"
+            label="Photo of this meal"
+            style={{ aspectRatio: 16 / 10 }}
+          />
+        ) : null}
+        <TextField
+          control={form.control}
+          name="name"
+          label="Name"
+          placeholder="What did you eat?"
+        />
         {meal === null && <MealSuggestions form={form} />}
       </Card>
       <NutrientsCard form={form} />

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { listRememberedMeals } from '../../../database/mealsRepository';
 import type { MealValues } from '../../../domain/food/meal';
 import { toNutrientTexts, type MealFormValues } from '../../../domain/food/mealForm';
 import { searchMeals, type RememberedMeal } from '../../../domain/food/rememberedMeals';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
-import { SPACING } from '../../../theme/layout';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -32,21 +31,10 @@ export function MealSuggestions({ form }: MealSuggestionsProps): ReactElement | 
 
   if (suggestions.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       {suggestions.map((meal) => (
         <Chip key={meal.id} label={meal.name} role="button" onPress={() => fillForm(meal)} />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

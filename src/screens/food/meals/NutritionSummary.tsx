@@ -39,7 +39,12 @@ export function NutritionSummary({ localDate, ringValue }: NutritionSummaryProps
           <AppText variant="valueLarge" maxFontSizeMultiplier={1.1} style={{ marginTop: -6 }}>
             {formatNumber(ring.kcal)}
           </AppText>
-          <AppText variant="small" color="muted" maxFontSizeMultiplier={1} style={{ marginTop: -4 }}>
+          <AppText
+            variant="small"
+            color="muted"
+            maxFontSizeMultiplier={1}
+            style={{ marginTop: -4 }}
+          >
             {ring.caption}
           </AppText>
         </Stack>

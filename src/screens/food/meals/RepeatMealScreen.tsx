@@ -64,7 +64,12 @@ export function RepeatMealScreen({ navigation, route }: RouteProps<'RepeatMeal'>
         items={searchMeals(meals, query, order)}
         getKey={(meal) => meal.id}
         header={
-          <SegmentedControl label="Order" options={ORDER_OPTIONS} value={order} onChange={setOrder} />
+          <SegmentedControl
+            label="Order"
+            options={ORDER_OPTIONS}
+            value={order}
+            onChange={setOrder}
+          />
         }
         renderItem={(meal) => (
           <RememberedMealCard

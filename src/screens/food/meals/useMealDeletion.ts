@@ -12,7 +12,8 @@ export function useMealDeletion(): (meal: Meal) => Deletion {
     consequence: photoFileName ? 'Its photo is deleted too. This cannot be undone.' : undefined,
     async onDelete() {
       journal.write((database) => deleteMeal(database, id));
-      if (photoFileName) await photoStore.deletePhoto(photoFileName);
+      // The meal is gone either way, and the next launch deletes a photo that has no record.
+      if (photoFileName) await photoStore.deletePhoto(photoFileName).catch(() => undefined);
     },
   });
 }
