@@ -43,7 +43,7 @@ export function toTimestamp(at: number, timeZone: string): Timestamp {
   return { at, localDate: `${year}-${month}-${day}`, localTime: `${hour}:${minute}` };
 }
 
-function toWallClockMs(localDate: LocalDate, localTime: LocalTime): number {
+export function toWallClockMs(localDate: LocalDate, localTime: LocalTime): number {
   return Date.parse(`${localDate}T${localTime}:00Z`);
 }
 
