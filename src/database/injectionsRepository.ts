@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNotNull, lte, ne, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, isNotNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import { convertDose } from '../domain/doses/convertDose';
 import type { InjectionDetails } from '../domain/doses/injection';
 import { planDeduction, type DeductionPlan } from '../domain/doses/planDeduction';
@@ -17,10 +17,12 @@ import {
   orderNewestFirst,
   upsertRecord,
 } from './records';
-import { injections, type Injection } from './schema/doses';
+import { injections, products, type Injection, type Product } from './schema/doses';
 
 export type InjectionEntry = InjectionDetails &
   Pick<Injection, 'id' | 'productId' | 'scheduleId' | 'scheduledFor'>;
+
+export type InjectionWithProduct = Injection & { product: Product };
 
 export function findInjection(database: Database, id: string): Injection | null {
   return findRecord(database, injections, id);
@@ -75,16 +77,22 @@ export function insertInjectionsWithoutDeduction(
   insertRecords(database, injections, records);
 }
 
+/** A null `productId` matches every product. */
+function isOfProduct(productId: string | null): SQL | undefined {
+  return productId === null ? undefined : eq(injections.productId, productId);
+}
+
 /** Lists the newest doses first. A null `productId` includes every product. */
-export function listInjections(
+export function listDoseHistory(
   database: Database,
   limit: number,
   productId: string | null,
-): Injection[] {
+): InjectionWithProduct[] {
   return database
-    .select()
+    .select({ ...getTableColumns(injections), product: products })
     .from(injections)
-    .where(productId === null ? undefined : eq(injections.productId, productId))
+    .innerJoin(products, eq(products.id, injections.productId))
+    .where(isOfProduct(productId))
     .orderBy(...orderNewestFirst(injections))
     .limit(limit)
     .all();
@@ -92,7 +100,7 @@ export function listInjections(
 
 /** A null `productId` includes every product. */
 export function findLastInjection(database: Database, productId: string | null): Injection | null {
-  return listInjections(database, 1, productId)[0] ?? null;
+  return listDoseHistory(database, 1, productId)[0] ?? null;
 }
 
 /** Lists the oldest doses first. A null `productId` includes every product. */
@@ -101,11 +109,10 @@ export function listInjectionsInRange(
   range: DateRange,
   productId: string | null,
 ): Injection[] {
-  const isOfProduct = productId === null ? undefined : eq(injections.productId, productId);
   return database
     .select()
     .from(injections)
-    .where(and(isOfProduct, isInRange(injections, range)))
+    .where(and(isOfProduct(productId), isInRange(injections, range)))
     .orderBy(injections.localDate, injections.at)
     .all();
 }

@@ -1,9 +1,11 @@
-import { eq, isNull, sql } from 'drizzle-orm';
+import { eq, exists, isNull, sql } from 'drizzle-orm';
 import type { ProductDetails } from '../domain/doses/product';
 import { getAdjustedQuantity, type StockAdjustment } from '../domain/doses/stockStatus';
+import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { findRecord } from './records';
-import { products, type Product } from './schema/doses';
+import { deleteProductSchedules } from './schedulesRepository';
+import { injections, products, type Product } from './schema/doses';
 
 const NAME_ORDER = sql`${products.name} COLLATE NOCASE`;
 
@@ -20,6 +22,12 @@ export function listActiveProducts(database: Database): Product[] {
 /** Includes deleted products, which history still names. */
 export function listAllProducts(database: Database): Product[] {
   return database.select().from(products).orderBy(NAME_ORDER).all();
+}
+
+/** Includes deleted products. */
+export function listProductsWithDoses(database: Database): Product[] {
+  const doses = database.select().from(injections).where(eq(injections.productId, products.id));
+  return database.select().from(products).where(exists(doses)).orderBy(NAME_ORDER).all();
 }
 
 /** Also finds a deleted product. */
@@ -48,11 +56,20 @@ export function setProductColumns(database: Database, id: string, columns: Parti
   database.update(products).set(columns).where(eq(products.id, id)).run();
 }
 
-export function updateProduct(database: Database, id: string, details: ProductDetails): void {
-  const saved = getProduct(database, id);
-  const previousPeak = saved.unit === details.unit ? saved.restockedQuantity : 0;
-  const restockedQuantity = Math.max(previousPeak, details.quantityOnHand);
-  setProductColumns(database, id, { ...details, restockedQuantity });
+/**
+ * Saves an edit of `original`. An unchanged quantity keeps the current stock, because a reminder
+ * can log a dose while the product's form is open.
+ */
+export function updateProduct(
+  database: Database,
+  original: Product,
+  details: ProductDetails,
+): void {
+  const current = getProduct(database, original.id);
+  const { quantityOnHand } = details.quantityOnHand === original.quantityOnHand ? current : details;
+  const previousPeak = current.unit === details.unit ? current.restockedQuantity : 0;
+  const restockedQuantity = Math.max(previousPeak, quantityOnHand);
+  setProductColumns(database, original.id, { ...details, quantityOnHand, restockedQuantity });
 }
 
 /** Changes the stock without recording a dose. `amount` is in the product's unit. */
@@ -69,7 +86,8 @@ export function adjustStock(
   setProductColumns(database, id, { quantityOnHand, restockedQuantity });
 }
 
-/** Keeps the row, so that the product's history stays readable. */
-export function deleteProduct(database: Database, id: string, deletedAt: number): void {
-  setProductColumns(database, id, { deletedAt });
+/** Ends the product's schedules. Keeps its row, so that its history stays readable. */
+export function deleteProduct(database: Database, id: string, now: Timestamp): void {
+  setProductColumns(database, id, { deletedAt: now.at });
+  deleteProductSchedules(database, id, now.localDate);
 }

@@ -49,3 +49,10 @@ export function toDisplayQuantity(quantity: number, product: Packaging): TypedDo
   const divisor = unit === 'capsules' ? product.strength : null;
   return { dose: scaleQuantity(quantity, 1, divisor ?? 1), unit };
 }
+
+/** Expresses `quantity`, which is in `product.unit`, in U-100 syringe units. Null without a volume. */
+export function toSyringeUnits(quantity: number, product: Packaging): number | null {
+  const { strength, volumeMl } = product;
+  if (strength === null || volumeMl === null) return null;
+  return scaleQuantity(quantity, scaleQuantity(volumeMl, SYRINGE_UNITS_PER_ML), strength);
+}

@@ -14,6 +14,10 @@ interface FigureGeometry {
 
 export const FIGURE_WIDTH = 650;
 
+/** The closest sites are 100 units apart, so their 44 pt touch targets overlap below this scale. */
+const MIN_MAP_SCALE = 0.44;
+const MAX_MAP_SCALE = 0.47;
+
 /** The figures run from the head to the lower thigh. */
 const FIGURES: Record<Figure, FigureGeometry> = {
   male: {
@@ -51,6 +55,11 @@ const FIGURES: Record<Figure, FigureGeometry> = {
     },
   },
 };
+
+/** Returns the points per path unit of a tappable map that has `availableWidth` points. */
+export function getMapScale(availableWidth: number): number {
+  return Math.min(Math.max(availableWidth / FIGURE_WIDTH, MIN_MAP_SCALE), MAX_MAP_SCALE);
+}
 
 export function getFigureHeight(figure: Figure): number {
   return FIGURES[figure].height;

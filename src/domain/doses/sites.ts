@@ -31,3 +31,8 @@ export const SITES: Record<SiteCode, { label: string; side: BodySide }> = {
 export function listSites(side: BodySide): SiteCode[] {
   return SITE_CODES.filter((code) => SITES[code].side === side);
 }
+
+/** Without a site, a figure shows its front. */
+export function getSiteSide(code: SiteCode | null): BodySide {
+  return code === null ? 'front' : SITES[code].side;
+}

@@ -6,9 +6,10 @@ const EXPIRY_NOTICE_DAYS = 7;
 
 /** In order of urgency. */
 export const STOCK_ALERTS = ['expired', 'low', 'expiring'] as const;
+export const STOCK_ADJUSTMENTS = ['restock', 'discard', 'recount'] as const;
 
 export type StockAlert = (typeof STOCK_ALERTS)[number];
-export type StockAdjustment = 'restock' | 'discard' | 'recount';
+export type StockAdjustment = (typeof STOCK_ADJUSTMENTS)[number];
 
 type Expiry = Pick<ProductDetails, 'expiresOn' | 'openedOn' | 'useWithinDays'>;
 type Stock = Pick<ProductDetails, 'quantityOnHand' | 'reorderAt'>;

@@ -9,6 +9,7 @@ export function describeSavedDose(
   product: Product,
   { isStockShort, remainingQuantity }: DeductionPlan,
 ): Omit<ToastContent, 'onUndo'> {
+  if (product.deletedAt !== null) return { message: 'Dose saved' };
   if (isStockShort) {
     return { message: 'Dose saved. It was more than your stock, which is now 0.', tone: 'warning' };
   }

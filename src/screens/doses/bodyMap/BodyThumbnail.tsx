@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFigureHeight, getSitePosition } from '../../../domain/doses/siteGeometry';
-import { SITES, type SiteCode } from '../../../domain/doses/sites';
+import { getSiteSide, SITES, type SiteCode } from '../../../domain/doses/sites';
 import { useSetting } from '../../../hooks/useSettings';
 import { RADIUS } from '../../../theme/layout';
 import type { Tone } from '../../../theme/theme';
@@ -21,7 +21,7 @@ export function BodyThumbnail({ markers, height }: BodyThumbnailProps): ReactEle
   const styles = useStyles();
   const { colors } = useTheme();
   const figure = useSetting('bodyFigure');
-  const side = markers[0] ? SITES[markers[0].siteCode].side : 'front';
+  const side = getSiteSide(markers[0]?.siteCode ?? null);
   const scale = height / getFigureHeight(figure);
   return (
     <View aria-hidden>
