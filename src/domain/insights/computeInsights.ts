@@ -10,7 +10,7 @@ export const MIN_DAY_COUNT = 14;
 const MIN_ABSOLUTE_R = 0.3;
 
 /** One value per consecutive day. All series start on the same day. */
-export interface DailySeries {
+export interface MetricValues {
   metric: string;
   values: (number | null)[];
 }
@@ -33,7 +33,11 @@ interface PreparedSeries {
 
 type LagTest = Omit<Insight, 'evidence'> & { pValue: number };
 
-function prepareSeries({ metric, values }: DailySeries): PreparedSeries {
+export function countPresentDays(values: MetricValues['values']): number {
+  return values.filter((value) => value !== null).length;
+}
+
+function prepareSeries({ metric, values }: MetricValues): PreparedSeries {
   const centered = centerSeries(values);
   return { metric, centered, detrended: detrendSeries(centered) };
 }
@@ -67,9 +71,9 @@ function compareByStrength(testA: LagTest, testB: LagTest): number {
 }
 
 /** Lists each correlated pair once, at its strongest lag, ranked by |r|. */
-export function computeInsights(series: DailySeries[]): Insight[] {
+export function computeInsights(series: MetricValues[]): Insight[] {
   const prepared = series
-    .filter(({ values }) => values.filter((value) => value !== null).length >= MIN_DAY_COUNT)
+    .filter(({ values }) => countPresentDays(values) >= MIN_DAY_COUNT)
     .map(prepareSeries);
   const testsByPair = prepared.flatMap((first, index) =>
     prepared.slice(index + 1).map((second) => testPair(first, second)),
@@ -87,8 +91,8 @@ export function computeInsights(series: DailySeries[]): Insight[] {
 
 /** The points behind an insight: each day's A with the B of `lagDays` later. */
 export function listPairedValues(
-  valuesA: DailySeries['values'],
-  valuesB: DailySeries['values'],
+  valuesA: MetricValues['values'],
+  valuesB: MetricValues['values'],
   lagDays: number,
 ): { x: number; y: number }[] {
   return valuesA.flatMap((x, index) => {

@@ -1,3 +1,4 @@
 export type InsightsRoutes = {
   Insights: undefined;
+  InsightDetail: { insightId: string };
 };

@@ -1,0 +1,68 @@
+import type { ChartColor, ChartDescription } from '../charts/chartDescription';
+import { createScatterChart } from '../charts/scatterChart';
+import type { Formatter } from '../format/formatter';
+import { convertFromKg, convertFromMl } from '../units/units';
+import type { JournalInsight } from './analyzeSeries';
+import type { InsightSeries } from './buildInsightSeries';
+import { listPairedValues } from './computeInsights';
+import { describeInsight, getMetricName } from './describeInsight';
+
+interface AxisUnit {
+  unit?: string;
+  /** Converts a stored value to `unit`. */
+  factor: number;
+  minStep: number;
+}
+
+function getAxisUnit(series: InsightSeries, { weightUnit, volumeUnit }: Formatter): AxisUnit {
+  switch (series.kind) {
+    case 'dose':
+      return { unit: series.product.unit, factor: 1, minStep: 0.001 };
+    case 'sleepDuration':
+      return { unit: 'hours', factor: 1 / 60, minStep: 0.1 };
+    case 'water':
+      return { unit: volumeUnit, factor: convertFromMl(1, volumeUnit), minStep: 1 };
+    case 'weightChange':
+      return { unit: weightUnit, factor: convertFromKg(1, weightUnit), minStep: 0.1 };
+    case 'sleepQuality':
+    case 'mood':
+    case 'energy':
+      return { unit: '1–5', factor: 1, minStep: 1 };
+    case 'steps':
+    case 'kcal':
+    case 'symptomCount':
+      return { factor: 1, minStep: 1 };
+  }
+}
+
+/** One point per day of the insight, in the user's units. */
+export function createInsightChart(
+  insight: JournalInsight,
+  formatter: Formatter,
+  { color, hasAxes }: { color: ChartColor; hasAxes: boolean },
+): ChartDescription {
+  const { seriesA, seriesB, lagDays, n } = insight;
+
+  function createAxis(
+    series: InsightSeries,
+  ): AxisUnit & { title: string; formatValue(value: number): string } {
+    const axisUnit = getAxisUnit(series, formatter);
+    const name = getMetricName(series);
+    return {
+      ...axisUnit,
+      title: axisUnit.unit ? `${name} (${axisUnit.unit})` : name,
+      formatValue: (value) => formatter.formatNumber(value, series.kind === 'dose' ? 3 : 1),
+    };
+  }
+
+  const axes = { x: createAxis(seriesA), y: createAxis(seriesB) };
+  return createScatterChart({
+    points: listPairedValues(seriesA.values, seriesB.values, lagDays).map(({ x, y }) => ({
+      x: x * axes.x.factor,
+      y: y * axes.y.factor,
+    })),
+    color,
+    summary: `Scatter plot of ${formatter.formatCount(n, 'day')}. ${describeInsight(insight)}.`,
+    axes: hasAxes ? axes : undefined,
+  });
+}
