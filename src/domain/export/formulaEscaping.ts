@@ -1,0 +1,11 @@
+/** Leading apostrophes count too, so that `unescapeFormula` can restore every text exactly. */
+const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
+
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}

@@ -1,0 +1,84 @@
+import Papa from 'papaparse';
+import type { DecimalSeparator } from '../numbers/parseDecimal';
+import { isImportableHeader, parseColumn, type Column } from './columns';
+import type { RejectedFile } from './importTypes';
+
+export interface TableRow {
+  /** The line of the file on which the row starts, counted from 1. */
+  lineNumber: number;
+  cells: string[];
+}
+
+export interface Table {
+  columns: Column[];
+  /** The rows below the header that hold a value. */
+  rows: TableRow[];
+  /** Decides a dose such as `1,250`. Spreadsheets pair semicolons with decimal commas. */
+  decimalSeparator: DecimalSeparator;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 20_000;
+const UNITS_ROW_CELL_PATTERN = /^[([]?(-|%|kg|lbs?|g|kcal|ml|oz|mg|mcg)?[)\]]?$/i;
+
+export function getCell(row: TableRow, column: Column | undefined): string {
+  return column ? (row.cells[column.index] ?? '') : '';
+}
+
+/** Papa Parse's own delimiter detection fails on title rows and on decimal commas. */
+function findHeader(text: string): { delimiter: string; rowIndex: number } | undefined {
+  const start = text.slice(0, HEADER_SEARCH_LENGTH);
+  return DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(start, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    return { delimiter, rowIndex: data.findIndex(isImportableHeader) };
+  }).find(({ rowIndex }) => rowIndex >= 0);
+}
+
+function numberRows(data: string[][]): TableRow[] {
+  let nextLineNumber = 1;
+  return data.map((cells) => {
+    const lineNumber = nextLineNumber;
+    nextLineNumber += cells.join('').split('\n').length;
+    return { lineNumber, cells: cells.map((cell) => cell.trim()) };
+  });
+}
+
+/** Reads a row of units below the header as part of the header. */
+function splitHeader([header, ...rows]: TableRow[]): Pick<Table, 'columns' | 'rows'> {
+  const hasUnitsRow = rows[0]?.cells.every((cell) => UNITS_ROW_CELL_PATTERN.test(cell));
+  const unitCells = hasUnitsRow ? rows.shift()?.cells : [];
+  const columns = (header?.cells ?? []).map((name, index) => {
+    const unit = unitCells?.[index]?.replace(/[()[\]-]/g, '').toLowerCase() ?? '';
+    const column = parseColumn(name, index);
+    return { ...column, unit: column.unit || unit };
+  });
+  return { columns, rows };
+}
+
+export function readTable(fileText: string): Table | RejectedFile {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  if (!header) {
+    return {
+      status: 'rejected',
+      reason:
+        'No column names were found. The file needs a Date column, and either a Weight column, a Shot column, or Product and Dose columns.',
+    };
+  }
+  const { delimiter, rowIndex } = header;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const allRows = numberRows(data);
+  // An unbalanced quote merges the following rows into one cell, so none of them is reliable.
+  const malformedRow = errors[0] && allRows[errors[0].row ?? 0];
+  if (malformedRow) {
+    return {
+      status: 'rejected',
+      reason: `Line ${malformedRow.lineNumber} has a quotation mark without its partner. Remove it, then try again.`,
+    };
+  }
+  return {
+    ...splitHeader(allRows.slice(rowIndex).filter(({ cells }) => cells.some(Boolean))),
+    decimalSeparator: delimiter === ';' ? ',' : '.',
+  };
+}
