@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ListCard } from '../../components/lists/ListCard';
+import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
+import { ValueText } from '../../components/ValueText';
+import type { ImportPlan } from '../../domain/import/planImport';
+import type { ImportKind } from '../../domain/import/validateEntries';
+import { useFormatter } from '../../hooks/useFormatter';
+
+const KIND_ROWS: (ListRowProps & { kind: ImportKind })[] = [
+  { kind: 'injections', title: 'Doses', icon: 'body' },
+  { kind: 'weights', title: 'Weights', icon: 'scale' },
+  { kind: 'sideEffects', title: 'Side effects', icon: 'pulse', tone: 'danger' },
+  { kind: 'meals', title: 'Days of nutrition', icon: 'restaurant', tone: 'success' },
+  { kind: 'waterTotals', title: 'Days of water', icon: 'water', tone: 'water' },
+];
+
+interface RecordCountsCardProps {
+  label: string;
+  plan: ImportPlan;
+}
+
+export function RecordCountsCard({ label, plan }: RecordCountsCardProps): ReactElement {
+  const { formatNumber, formatWeight, weightUnit } = useFormatter();
+  const { newRecords } = plan;
+
+  /** The range makes a wrong unit visible before the import. */
+  function describeWeights(): string {
+    const weightsKg = newRecords.weights.map(({ value }) => value);
+    const min = formatWeight(weightsKg.reduce((first, second) => Math.min(first, second)));
+    const max = formatWeight(weightsKg.reduce((first, second) => Math.max(first, second)));
+    return `${min === max ? min : `${min} to ${max}`} ${weightUnit}`;
+  }
+
+  return (
+    <ListCard label={label}>
+      {KIND_ROWS.filter(({ kind }) => newRecords[kind].length > 0).map(({ kind, ...row }) => (
+        <ListRow
+          key={kind}
+          {...row}
+          subtitle={kind === 'weights' ? describeWeights() : undefined}
+          trailing={<ValueText variant="value" value={formatNumber(newRecords[kind].length)} />}
+        />
+      ))}
+    </ListCard>
+  );
+}

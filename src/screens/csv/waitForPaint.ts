@@ -1,0 +1,4 @@
+/** Resolves after the next frame, so that a busy state is visible before synchronous work. */
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
