@@ -25,7 +25,11 @@ test('a macro that no meal states has a null total', () => {
 });
 
 test('a meal counts on its local date, whatever its instant', () => {
-  seedMeal(database, { localDate: '2027-01-10', localTime: '22:30', at: Date.parse('2027-01-11T06:30Z') });
+  seedMeal(database, {
+    localDate: '2027-01-10',
+    localTime: '22:30',
+    at: Date.parse('2027-01-11T06:30Z'),
+  });
   expect(listDailyNutrition(database, RANGE)[0].localDate).toBe('2027-01-10');
 });
 

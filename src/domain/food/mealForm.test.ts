@@ -8,7 +8,14 @@ const formatter = createTestFormatter();
 const schema = createMealFormSchema(formatter, () => NOW.at);
 
 function parseForm(overrides) {
-  const values = { name: 'Bowl', kcal: '', proteinG: '30', carbsG: '40', fatG: '10', timestamp: NOW };
+  const values = {
+    name: 'Bowl',
+    kcal: '',
+    proteinG: '30',
+    carbsG: '40',
+    fatG: '10',
+    timestamp: NOW,
+  };
   return schema.safeParse({ ...values, ...overrides });
 }
 
@@ -45,9 +52,12 @@ test('an untouched form gives back the stored nutrients', () => {
   const amount = fc.integer({ min: 0, max: 50_000 }).map((hundredths) => hundredths / 100);
   const macro = fc.option(amount);
   fc.assert(
-    fc.property(fc.record({ kcal: amount, proteinG: macro, carbsG: macro, fatG: macro }), (stored) => {
-      expect(parseForm(toNutrientTexts(formatter, stored)).data).toMatchObject({ ...stored });
-    }),
+    fc.property(
+      fc.record({ kcal: amount, proteinG: macro, carbsG: macro, fatG: macro }),
+      (stored) => {
+        expect(parseForm(toNutrientTexts(formatter, stored)).data).toMatchObject({ ...stored });
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -12,7 +12,12 @@ test('calories are unknown without any macro', () => {
 
 test('scaling keeps a blank macro blank', () => {
   const nutrients = { kcal: 300, proteinG: 15, carbsG: null, fatG: 0 };
-  expect(scaleNutrients(nutrients, 0.5)).toEqual({ kcal: 150, proteinG: 7.5, carbsG: null, fatG: 0 });
+  expect(scaleNutrients(nutrients, 0.5)).toEqual({
+    kcal: 150,
+    proteinG: 7.5,
+    carbsG: null,
+    fatG: 0,
+  });
 });
 
 test('a factor of 1 does not round', () => {
@@ -25,5 +30,10 @@ test('scaling an item scales its weight too', () => {
 });
 
 test('item totals have no floating-point residue', () => {
-  expect(sumMealItems([RICE, RICE, RICE])).toEqual({ kcal: 600, proteinG: 12.3, carbsG: 126, fatG: 0.3 });
+  expect(sumMealItems([RICE, RICE, RICE])).toEqual({
+    kcal: 600,
+    proteinG: 12.3,
+    carbsG: 126,
+    fatG: 0.3,
+  });
 });

@@ -41,10 +41,11 @@ export function searchMeals(
   query: string,
   order: MealOrder,
 ): RememberedMeal[] {
-  const words = toSearchKey(query).split(/\s+/).filter(Boolean);
-  const matches = meals.filter(({ name }) =>
-    words.every((word) => toSearchKey(name).includes(word)),
-  );
+  const words = toSearchKey(query).split(/\s+/);
+  const matches = meals.filter(({ name }) => {
+    const key = toSearchKey(name);
+    return words.every((word) => key.includes(word));
+  });
   return order === 'recent'
     ? matches
     : matches.sort((first, second) => second.logCount - first.logCount);

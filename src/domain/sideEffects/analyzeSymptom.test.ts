@@ -26,7 +26,10 @@ test('the product with the highest share comes first', () => {
 });
 
 test('a dose before the period precedes a symptom but is in no denominator', () => {
-  expect(analyzeJanuary([createDose('2026-12-31')], ['2027-01-01'])).toEqual({ products: [], withoutDoseCount: 0 });
+  expect(analyzeJanuary([createDose('2026-12-31')], ['2027-01-01'])).toEqual({
+    products: [],
+    withoutDoseCount: 0,
+  });
 });
 
 test('equal amounts in different units are one dose size', () => {
@@ -42,7 +45,10 @@ test('equal amounts in different units are one dose size', () => {
 });
 
 test('a dose that cannot be converted keeps its own unit', () => {
-  const doses = [createDose('2027-01-04'), createDose('2027-01-11', { unit: 'IU', convertedDose: null })];
+  const doses = [
+    createDose('2027-01-04'),
+    createDose('2027-01-11', { unit: 'IU', convertedDose: null }),
+  ];
   const sizes = analyzeJanuary(doses, []).products[0].byDoseSize.map(({ size }) => size.unit);
   expect(sizes).toEqual(['mg', 'IU']);
 });

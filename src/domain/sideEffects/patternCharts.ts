@@ -58,7 +58,7 @@ export function createTimelineChart(
   return {
     summary: `${entryCountText} and ${formatter.formatCount(doseDates.length, 'dose')} since ${formatter.formatDate(range.from, 'medium')}`,
     xAxis: createDateAxis(range, formatter),
-    yAxis: { formatTick: String, includedValues: [1, 5], minStep: 1 },
+    yAxis: { formatTick: String, includedValues: [0, 5], minStep: 1 },
     layers: [
       { type: 'events', positions: doseDates.map(toDayNumber), color: 'accent' },
       { type: 'points', points, color: 'danger' },

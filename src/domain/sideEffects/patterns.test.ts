@@ -8,7 +8,11 @@ function toInstants(hours) {
 
 /** Gives each bin as `followed/doses`. */
 function listDayRatios(doseHours, symptomHours, nowHour) {
-  return countByDaysSinceDose(toInstants(doseHours), toInstants(symptomHours), nowHour * MS_PER_HOUR)
+  return countByDaysSinceDose(
+    toInstants(doseHours),
+    toInstants(symptomHours),
+    nowHour * MS_PER_HOUR,
+  )
     .map(({ followedCount, doseCount }) => `${followedCount}/${doseCount}`)
     .join(' ');
 }
@@ -27,7 +31,10 @@ test.each([
 });
 
 test('two symptoms after one dose count once', () => {
-  expect(countFollowedDoses(toInstants([0, 168]), toInstants([5, 30]))).toEqual({ followedCount: 1, doseCount: 2 });
+  expect(countFollowedDoses(toInstants([0, 168]), toInstants([5, 30]))).toEqual({
+    followedCount: 1,
+    doseCount: 2,
+  });
 });
 
 test('a symptom outside every window has no dose', () => {

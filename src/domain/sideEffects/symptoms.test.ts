@@ -1,7 +1,11 @@
 import { listKnownSymptoms, searchSymptoms, summarizeSymptoms } from './symptoms';
 
 test('logged symptoms precede the common ones', () => {
-  expect(listKnownSymptoms(['Hiccups', 'Headache']).slice(0, 3)).toEqual(['Hiccups', 'Headache', 'Nausea']);
+  expect(listKnownSymptoms(['Hiccups', 'Headache']).slice(0, 3)).toEqual([
+    'Hiccups',
+    'Headache',
+    'Nausea',
+  ]);
 });
 
 test('a symptom is listed once, whatever its case', () => {

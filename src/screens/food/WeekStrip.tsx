@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  Directions,
-  Gesture,
-  GestureDetector,
-  type FlingGesture,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
@@ -16,8 +11,10 @@ import { addDays, listDates, type LocalDate } from '../../domain/time/localDate'
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { useToday } from '../../hooks/useTime';
-import { RADIUS, SPACING } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
+
+const MIN_SWIPE_DISTANCE = 24;
 
 interface WeekStripProps {
   selectedDate: LocalDate;
@@ -33,20 +30,15 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
   const days = useJournalQuery(listDailyNutrition, range);
   const goals = useJournalQuery(getGoals);
 
-  function createWeekFling(direction: number, weekOffset: number): FlingGesture {
-    return Gesture.Fling()
-      .direction(direction)
-      .runOnJS(true)
-      .onStart(() => onSelect(addDays(selectedDate, weekOffset * STRIP_DAY_COUNT)));
-  }
+  const swipe = Gesture.Pan()
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .runOnJS(true)
+    .onEnd(({ translationX }) =>
+      onSelect(addDays(selectedDate, translationX > 0 ? -STRIP_DAY_COUNT : STRIP_DAY_COUNT)),
+    );
 
   return (
-    <GestureDetector
-      gesture={Gesture.Race(
-        createWeekFling(Directions.RIGHT, -1),
-        createWeekFling(Directions.LEFT, 1),
-      )}
-    >
+    <GestureDetector gesture={swipe}>
       <View role="radiogroup" aria-label="Day" collapsable={false} style={styles.strip}>
         {listDates(range).map((localDate) => {
           const kcal = days.find((day) => day.localDate === localDate)?.kcal;
@@ -83,9 +75,10 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  strip: { flexDirection: 'row' },
+  strip: { flexDirection: 'row', justifyContent: 'center' },
   day: {
     flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: 6,

@@ -31,7 +31,7 @@ export function SymptomCard({ control, knownSymptoms }: SymptomCardProps): React
         control={control}
         name="symptom"
         label="Symptom"
-        placeholder="Choose below or type your own"
+        placeholder="Pick one or type your own"
       />
       {matches.length > 0 && (
         <Row isWrapping>

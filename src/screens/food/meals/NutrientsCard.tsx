@@ -38,7 +38,7 @@ export function NutrientsCard({ form }: NutrientsCardProps): ReactElement {
     <ModuleCard label="Nutrition" icon="flame" tone="success">
       <ValueText
         variant="valueHero"
-        value={kcal === null ? '–' : formatNumber(kcal)}
+        value={formatNumber(kcal ?? 0)}
         suffix={isKcalBlank && kcal !== null ? 'kcal, from the macros' : 'kcal'}
       />
       <Row align="flex-start">

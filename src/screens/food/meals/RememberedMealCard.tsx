@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Row } from '../../../components/Stack';
+import { ValueText } from '../../../components/ValueText';
 import { formatMacros } from '../../../domain/food/formatFood';
 import { scaleNutrients } from '../../../domain/food/nutrients';
 import type { Portion, RememberedMeal } from '../../../domain/food/rememberedMeals';
@@ -36,7 +36,7 @@ export function RememberedMealCard({
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           <Row>
-            <AppText variant="value">{kcalText}</AppText>
+            <ValueText variant="value" value={kcalText} suffix="kcal" />
             <Icon name="add-circle" size={28} color="accent" />
           </Row>
         }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import type { FieldProps } from '../../../components/forms/fieldProps';
@@ -24,14 +25,19 @@ export function DrinkAmountCard<Values extends FieldValues, Output>(
       <TextField {...props} unit={volumeUnit} isNumeric selectTextOnFocus />
       <Row isWrapping>
         {PRESET_AMOUNTS[volumeUnit].map((amount) => (
-          <Chip
-            key={amount}
-            label={`${formatNumber(amount)} ${volumeUnit}`}
-            isSelected={field.value === String(amount)}
-            onPress={() => field.onChange(String(amount))}
-          />
+          <View key={amount} style={styles.preset}>
+            <Chip
+              label={`${formatNumber(amount)} ${volumeUnit}`}
+              isSelected={field.value === String(amount)}
+              onPress={() => field.onChange(String(amount))}
+            />
+          </View>
         ))}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1, minWidth: '30%' },
+});
