@@ -4,6 +4,9 @@ import initSqlJs, { type Database } from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { SqlConnection, SqlValue } from '../../src/database/sqlConnection';
 import type { DatabaseFiles } from '../../src/services/databaseFiles';
+import type { StartupFault } from '../../src/services/startup/startupFault';
+import { simulateStartupFault } from './security/simulateStartupFault';
+import { readUrlParameter } from './urlParameters';
 
 const fileStore = createStore('ampoule-databases', 'files');
 
@@ -48,7 +51,7 @@ function computeChecksum(passphrase: string): number {
   return [...passphrase].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) | 0, 1);
 }
 
-/** sql.js databases, unencrypted, kept in IndexedDB. */
+/** sql.js databases, unencrypted, kept in IndexedDB. The URL's `fault` fails start-up. */
 export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
   const files = new Map(await entries<string, Uint8Array>(fileStore));
@@ -72,7 +75,7 @@ export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
     return createConnection(database, (bytes) => writeFile(fileName, bytes));
   }
 
-  return {
+  const databaseFiles: DatabaseFiles = {
     exists: (fileName) => files.has(fileName),
     open: openFile,
     openWithPassphrase(fileName, passphrase) {
@@ -95,4 +98,6 @@ export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
     },
     getUri: (fileName) => URL.createObjectURL(new Blob([readFile(fileName)])),
   };
+  const fault = readUrlParameter('fault') as StartupFault | null;
+  return fault === null ? databaseFiles : simulateStartupFault(databaseFiles, fault);
 }

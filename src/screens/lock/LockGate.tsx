@@ -1,23 +1,11 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppMark } from '../../components/AppMark';
-import { Backdrop } from '../../components/screen/Backdrop';
-import { Stack } from '../../components/Stack';
 import { useLockStore } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSettings';
+import { CoverScreen } from '../startup/CoverScreen';
 import { LockScreen } from './LockScreen';
-
-function AppSwitcherCover(): ReactElement {
-  return (
-    <Backdrop>
-      <Stack isFlexible align="center" justify="center">
-        <AppMark size={96} />
-      </Stack>
-    </Backdrop>
-  );
-}
 
 /** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
@@ -45,9 +33,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
         {children}
       </View>
       {isCovered && (
-        <View style={StyleSheet.absoluteFill}>
-          {isLocked ? <LockScreen /> : <AppSwitcherCover />}
-        </View>
+        <View style={StyleSheet.absoluteFill}>{isLocked ? <LockScreen /> : <CoverScreen />}</View>
       )}
     </>
   );

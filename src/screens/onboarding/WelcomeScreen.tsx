@@ -64,6 +64,11 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
           isDisabled={!isAccepted}
           onPress={acceptDisclaimer}
         />
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </ScrollBody>
     </Backdrop>
   );

@@ -1,5 +1,6 @@
 export type SecurityRoutes = {
   BackupAndImport: undefined;
+  CreateBackup: undefined;
   Restore: undefined;
   Privacy: undefined;
 };

@@ -1,19 +1,21 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { FaultScreen } from './FaultScreen';
+import { classifyFault, type StartupFault } from '../../services/startup/startupFault';
+import { FaultRecovery } from './FaultRecovery';
 
 interface ErrorBoundaryState {
-  hasError: boolean;
+  fault: StartupFault | null;
 }
 
+/** Start-up reads only a few pages, so damage elsewhere in the file surfaces during a render. */
 export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { hasError: false };
+  override state: ErrorBoundaryState = { fault: null };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { fault: classifyFault(error) };
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <FaultScreen onRetry={() => this.setState({ hasError: false })} />;
+    const { fault } = this.state;
+    return fault === null ? this.props.children : <FaultRecovery fault={fault} />;
   }
 }

@@ -1,41 +1,49 @@
 import { createJournal, type Journal } from '../../database/journal';
-import { migrateDatabase } from '../../database/migrateDatabase';
+import { hasNewerSchema, migrateDatabase } from '../../database/migrateDatabase';
+import type { SqlConnection } from '../../database/sqlConnection';
 import type { Settings } from '../../domain/settings/settings';
+import { finishCommittedRestore } from '../backup/stagedRestore';
 import type { CoreServices } from '../coreServices';
 import { loadSettings } from '../settingsStorage';
-
-export const JOURNAL_FILE_NAME = 'journal.db';
-export const DATABASE_KEY_NAME = 'databaseKey';
-
-const KEY_BYTE_COUNT = 32;
+import { createDatabaseKey, DATABASE_KEY_NAME } from './databaseKey';
+import { JOURNAL_FILE_NAME } from './fileNames';
+import { StartupError } from './startupFault';
 
 export interface Session {
   journal: Journal;
   settings: Settings;
 }
 
-async function createDatabaseKey(services: CoreServices): Promise<string> {
-  const bytes = await services.generateRandomBytes(KEY_BYTE_COUNT);
-  const hexKey = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  await services.secretStorage.setItem(DATABASE_KEY_NAME, hexKey);
+/** A key is generated only when no journal exists, because it replaces any stored one. */
+async function loadOrCreateKey(services: CoreServices, hasJournal: boolean): Promise<string> {
+  const keyPromise = hasJournal
+    ? services.secretStorage.getItem(DATABASE_KEY_NAME)
+    : createDatabaseKey(services, DATABASE_KEY_NAME);
+  const hexKey = await keyPromise.catch((error: unknown) => {
+    throw new StartupError('unreadableKeychain', error);
+  });
+  if (hexKey === null) throw new StartupError('missingKey');
   return hexKey;
 }
 
-/** Opens the journal, creating it and its key on a first launch. */
+async function prepareJournal(connection: SqlConnection): Promise<void> {
+  if (hasNewerSchema(connection)) throw new StartupError('newerDatabase');
+  connection.execute('PRAGMA journal_mode = WAL', []);
+  await migrateDatabase(connection).catch((error: unknown) => {
+    throw new StartupError('failedMigration', error);
+  });
+}
+
+/** Opens the journal, creating it on a first launch. `classifyFault` diagnoses a rejection. */
 export async function openSession(services: CoreServices): Promise<Session> {
+  await finishCommittedRestore(services);
   const hasJournal = services.databaseFiles.exists(JOURNAL_FILE_NAME);
   const settings = await loadSettings(services, hasJournal);
-  const hexKey = hasJournal
-    ? await services.secretStorage.getItem(DATABASE_KEY_NAME)
-    : await createDatabaseKey(services);
-  if (hexKey === null) {
-    throw new Error(`${JOURNAL_FILE_NAME} exists, but secretStorage has no ${DATABASE_KEY_NAME}`);
-  }
+  const hexKey = await loadOrCreateKey(services, hasJournal);
 
   const connection = services.databaseFiles.open(JOURNAL_FILE_NAME, hexKey);
   try {
-    connection.execute('PRAGMA journal_mode = WAL', []);
-    await migrateDatabase(connection);
+    await prepareJournal(connection);
   } catch (error) {
     connection.close();
     throw error;

@@ -1,0 +1,35 @@
+import { CipherInactiveError } from '../databaseFiles';
+import { isDiskFullError, matchesErrorChain } from '../describeSaveError';
+
+export type StartupFault =
+  | 'missingKey'
+  | 'unreadableKeychain'
+  | 'corruptDatabase'
+  | 'failedMigration'
+  | 'newerDatabase'
+  | 'diskFull'
+  | 'inactiveCipher'
+  | 'incompleteErase'
+  | 'unexpected';
+
+export class StartupError extends Error {
+  constructor(
+    readonly fault: StartupFault,
+    cause?: unknown,
+  ) {
+    super(`Start-up failed with fault ${fault}`, { cause });
+  }
+}
+
+/** SQLCipher reports a wrong key and a damaged first page alike. */
+export function isCorruptionError(error: unknown): boolean {
+  return matchesErrorChain(error, /file is not a database|disk image is malformed/);
+}
+
+/** A full disk or a damaged file is the more specific diagnosis, whichever step it interrupts. */
+export function classifyFault(error: unknown): StartupFault {
+  if (isDiskFullError(error)) return 'diskFull';
+  if (isCorruptionError(error)) return 'corruptDatabase';
+  if (error instanceof CipherInactiveError) return 'inactiveCipher';
+  return error instanceof StartupError ? error.fault : 'unexpected';
+}
