@@ -49,3 +49,9 @@ test('water', async ({ page }) => {
   await pressButton(page, /^One-tap water/);
   await captureScreen(page, 'quick-water');
 });
+
+test('Home cards', async ({ page }) => {
+  await openPreview(page, { demo: 120 });
+  await pressButton(page, 'Add 250 ml of water');
+  await captureScreen(page, 'home-water-added');
+});
