@@ -55,6 +55,16 @@ test('refused and ambiguous files', async ({ page }) => {
   await captureStep(page, 'Weight unit', 'questions');
 });
 
+test('reading a file', async ({ page }) => {
+  await page.addInitScript(() => {
+    File.prototype.text = () => new Promise(() => undefined);
+  });
+  await openPreview(page, { demo: 0 });
+  await openCsvScreen(page, 'Import from CSV');
+  await chooseCsvFile(page, 'Choose a file', 'scale.csv', readCsvFixture('scale'));
+  await captureStep(page, 'Reading your file…', 'reading');
+});
+
 test('export', async ({ page }) => {
   await openPreview(page, { demo: 30 });
   await openCsvScreen(page, 'Export as CSV');

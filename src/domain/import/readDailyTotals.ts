@@ -49,19 +49,25 @@ function getMlPerUnit(unit: string): number | null {
   return /^(fl ?)?oz$/.test(unit) ? convertToMl(1, 'oz') : null;
 }
 
-export function readWaterTotal(
-  row: DatedRow,
-  { water }: ColumnsByRole,
+export function readWaterTotals(
+  rows: DatedRow[],
+  water: Column | undefined,
 ): (WaterEntry | SkippedEntry)[] {
-  const text = getCell(row, water);
-  if (!water || text === '' || parseAmount(text, 0) === 0) return [];
+  const rowsWithWater = rows.filter((row) => !/^[0.,]*$/.test(getCell(row, water)));
+  const [firstRow] = rowsWithWater;
+  if (!water || !firstRow) return [];
   const mlPerUnit = getMlPerUnit(water.unit);
   if (mlPerUnit === null) {
-    const reason = `The water ${quoteCell(text)} has no unit. Rename its column to “Water (ml)” or “Water (oz)”.`;
-    return [{ lineNumber: row.lineNumber, reason }];
+    // One entry for the column: one for each day would hide the file's other problems.
+    const reason =
+      'The Water column has no unit, so none of it is imported. Rename it to “Water (ml)” or “Water (oz)” to include it.';
+    return [{ lineNumber: firstRow.lineNumber, reason }];
   }
   const max = MAX_DAILY_WATER_ML / mlPerUnit;
-  const amount = parseAmount(text, max);
-  if (amount === null) return [describeInvalidAmount(row, water, max)];
-  return [{ ...row.entry, ml: amount * mlPerUnit }];
+  return rowsWithWater.map((row) => {
+    const amount = parseAmount(getCell(row, water), max);
+    return amount === null
+      ? describeInvalidAmount(row, water, max)
+      : { ...row.entry, ml: amount * mlPerUnit };
+  });
 }

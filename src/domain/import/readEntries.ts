@@ -7,7 +7,7 @@ import {
   type ColumnsByRole,
 } from './columns';
 import type { InjectionEntry, ParsedFile, SkippedEntry } from './importTypes';
-import { NUTRIENT_ROLES, readNutritionTotal, readWaterTotal } from './readDailyTotals';
+import { NUTRIENT_ROLES, readNutritionTotal, readWaterTotals } from './readDailyTotals';
 import type { DatedRow } from './readDatedRows';
 import { readDoseRow, readShotRow } from './readInjections';
 import { isSymptomColumn, readSideEffects } from './readSideEffects';
@@ -81,7 +81,7 @@ export function readEntries(
   );
   const sideEffects = readRows((row) => readSideEffects(row, columns, symptomColumns));
   const nutritionTotals = readRows((row) => readNutritionTotal(row, columns));
-  const waterTotals = readRows((row) => readWaterTotal(row, columns));
+  const waterTotals = collectEntries(readWaterTotals(rows, columns.water), skippedEntries);
   const usedColumns = new Set([...Object.values(columns), ...symptomColumns]);
   return {
     injections,

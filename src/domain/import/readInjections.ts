@@ -100,7 +100,7 @@ export function readShotRow(
     }
     const match = TRAILING_DOSE_PATTERN.exec(shot);
     if (!match) {
-      return { lineNumber, reason: `${quoteCell(shot)} does not end in a dose such as 5 mg.` };
+      return { lineNumber, reason: `${quoteCell(shot)} does not end in an amount and a unit.` };
     }
     const pain = getShotValue('pain', shotIndex);
     const painLevel = parseCellNumber(pain, '.');

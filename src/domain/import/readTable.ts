@@ -63,7 +63,7 @@ export function readTable(fileText: string): Table | RejectedFile {
     return {
       status: 'rejected',
       reason:
-        'No column names were found. The file needs a Date column, and either a Weight column, a Shot column, or Product and Dose columns.',
+        'Its columns were not recognized. It needs a Date column, and either a Weight column, a Shot column, or Product and Dose columns.',
     };
   }
   const { delimiter, rowIndex } = header;

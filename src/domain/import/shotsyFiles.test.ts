@@ -114,12 +114,12 @@ test.each([
 });
 
 test.each([
-  ['Date,Shot\n2025-09-05,Mounjaro', /does not end in a dose/],
+  ['Date,Shot\n2025-09-05,Mounjaro', /does not end in an amount/],
   ['Date,Shot\n2025-09-05,Mounjaro 0 mg', /not a number above 0/],
   ['Date,Shot\n2025-09-05,Mounjaro 3 clicks', /unit “clicks”/],
   ['Date,Shot\n2025-09-05,"TB-500 1,250 mcg"', /“1,250” can be read two ways/],
   ['Date,Shot,Time\n2025-09-05,Mounjaro 5 mg,noon', /“noon” is not a time/],
-  ['Date,Shot,Water\n2025-09-05,,64', /“64” has no unit/],
+  ['Date,Shot,Water\n2025-09-05,,64\n2025-09-06,,48', /Water column has no unit/],
   ['Date,Shot,Calories\n2025-09-05,,lots', /Calories: “lots”/],
   ['Date,Shot,Day Notes\n2025-09-05,,Rest day', /“Rest day” has no dose or side effect/],
   ['Date,Shot,Nausea\n2025-09-05,,11\n2025-09-06,,2', /Nausea: “11” is not a rating/],

@@ -85,6 +85,12 @@ export function ImportPreview({
           {duplicateCount > 0 && (
             <Notice icon="copy" message={`${duplicatesText} and won’t be added again.`} />
           )}
+          {file.skippedEntries.length > 0 && (
+            <Notice
+              tone="warning"
+              message={`${formatCount(file.skippedEntries.length, 'entry is', 'entries are')} skipped. See why below.`}
+            />
+          )}
         </ModuleCard>
       )}
       {dateRange && <RecordCountsCard label="To add" plan={plan} />}
