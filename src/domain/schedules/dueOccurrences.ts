@@ -1,6 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from '../time/localDate';
 import type { Timestamp } from '../time/timestamp';
-import { MINUTES_PER_DAY, toMinuteNumber } from './localDateTime';
+import { MINUTES_PER_DAY, toMinuteNumber, type WallClock } from './localDateTime';
 import { isOpen, type Occurrence } from './occurrences';
 
 const MAX_OVERDUE_DAYS = 14;
@@ -13,8 +13,8 @@ export function getDueRange(today: LocalDate): DateRange {
   return { from: addDays(today, -MAX_OVERDUE_DAYS), to: addDays(today, MAX_EARLY_DAYS) };
 }
 
-function getDistanceMinutes(occurrence: Occurrence, timestamp: Timestamp | Occurrence): number {
-  return Math.abs(toMinuteNumber(occurrence) - toMinuteNumber(timestamp));
+function getDistanceMinutes(occurrence: Occurrence, wallClock: WallClock): number {
+  return Math.abs(toMinuteNumber(occurrence) - toMinuteNumber(wallClock));
 }
 
 function findFollowing(occurrences: Occurrence[], current: Occurrence): Occurrence | undefined {

@@ -1,7 +1,7 @@
 import type { Point } from '../charts/chartDescription';
 import { addDays, toDayNumber, type DateRange } from '../time/localDate';
 import type { Timestamp } from '../time/timestamp';
-import { MINUTES_PER_DAY, toMinuteNumber } from './localDateTime';
+import { MINUTES_PER_DAY, toMinuteNumber, type WallClock } from './localDateTime';
 
 const HOURS_PER_DAY = 24;
 /** After this many half-lives, less than 0.01% of a dose remains. */
@@ -12,7 +12,7 @@ const MAX_PAST_DAY_COUNT = 60;
 const SAMPLE_COUNT = 120;
 
 /** `x` is a fractional day number and `y` the amount, in the product's unit. */
-export type LevelDose = Point;
+type LevelDose = Point;
 
 export interface EstimatedLevel {
   range: DateRange;
@@ -23,7 +23,7 @@ export interface EstimatedLevel {
   projectedPoints: Point[];
 }
 
-export function toFractionalDay(wallClock: Pick<Timestamp, 'localDate' | 'localTime'>): number {
+export function toFractionalDay(wallClock: WallClock): number {
   return toMinuteNumber(wallClock) / MINUTES_PER_DAY;
 }
 

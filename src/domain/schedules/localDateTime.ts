@@ -6,7 +6,7 @@ export type LocalDateTime = string;
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-type WallClock = Pick<Timestamp, 'localDate' | 'localTime'>;
+export type WallClock = Pick<Timestamp, 'localDate' | 'localTime'>;
 
 export function toLocalDateTime({ localDate, localTime }: WallClock): LocalDateTime {
   return `${localDate}T${localTime}`;

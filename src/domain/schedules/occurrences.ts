@@ -76,7 +76,7 @@ function createOccurrence(
   };
 }
 
-export function compareOccurrences(first: Occurrence, second: Occurrence): number {
+function compareOccurrences(first: Occurrence, second: Occurrence): number {
   if (first.scheduledFor === second.scheduledFor) return 0;
   return first.scheduledFor < second.scheduledFor ? -1 : 1;
 }

@@ -10,7 +10,7 @@ import type { Cycle, ScheduleRule } from './scheduleRule';
 const DAYS_PER_WEEK = 7;
 
 /** `dayIndex` counts from the rule's `startsOn`. */
-export function isInOnWeeks(cycle: Cycle | null, dayIndex: number): boolean {
+function isInOnWeeks(cycle: Cycle | null, dayIndex: number): boolean {
   if (cycle === null) return true;
   return Math.floor(dayIndex / DAYS_PER_WEEK) % (cycle.onWeeks + cycle.offWeeks) < cycle.onWeeks;
 }

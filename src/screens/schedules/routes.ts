@@ -1,4 +1,5 @@
 export type SchedulesRoutes = {
   Schedules: undefined;
   ScheduleForm: { scheduleId?: string; productId?: string };
+  RecentOccurrences: undefined;
 };

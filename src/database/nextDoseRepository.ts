@@ -1,0 +1,37 @@
+import type { SiteUses } from '../domain/doses/rotation';
+import type { Timestamp } from '../domain/time/timestamp';
+import type { Database } from './database';
+import { getLastSiteUses } from './injectionsRepository';
+import { listDueOccurrences, listOccurrencesInRange, listOpenOccurrences } from './occurrencesRepository';
+import { listActiveProducts } from './productsRepository';
+import { joinProducts, type ProductOccurrence } from './scheduleOverviewRepository';
+import { listSchedules } from './schedulesRepository';
+import type { Product } from './schema/doses';
+
+export interface NextDoses {
+  products: Product[];
+  hasSchedules: boolean;
+  /** What is overdue or due today, in time order. */
+  due: ProductOccurrence[];
+  /** Today's occurrences that are taken or skipped. */
+  closed: ProductOccurrence[];
+  /** The first open occurrence from today on. */
+  next: ProductOccurrence | null;
+  siteUses: SiteUses;
+}
+
+export function getNextDoses(database: Database, now: Timestamp): NextDoses {
+  const today = now.localDate;
+  const products = listActiveProducts(database);
+  const closed = listOccurrencesInRange(database, { from: today, to: today }, today).filter(
+    ({ status }) => status !== 'due',
+  );
+  return {
+    products,
+    hasSchedules: listSchedules(database).length > 0,
+    due: joinProducts(products, listDueOccurrences(database, now)),
+    closed: joinProducts(products, closed),
+    next: joinProducts(products, listOpenOccurrences(database, today, 1))[0] ?? null,
+    siteUses: getLastSiteUses(database),
+  };
+}
