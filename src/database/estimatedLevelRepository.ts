@@ -5,12 +5,12 @@ import {
   toFractionalDay,
   type EstimatedLevel,
 } from '../domain/schedules/estimatedLevel';
-import { isOpen } from '../domain/schedules/occurrences';
+import { isOpen, listOccurrences } from '../domain/schedules/occurrences';
 import { MS_PER_DAY } from '../domain/time/localDate';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { listInjectionsInRange } from './injectionsRepository';
-import { listOccurrencesInRange } from './occurrencesRepository';
+import { readFutureRecords } from './occurrencesRepository';
 import { listActiveProducts } from './productsRepository';
 import type { Product } from './schema/doses';
 
@@ -40,8 +40,8 @@ export function getEstimatedLevel(
   const loggedDoses = injections.flatMap(({ at, convertedDose }) =>
     convertedDose === null ? [] : { x: nowX + (at - now.at) / MS_PER_DAY, y: convertedDose },
   );
-  const futureRange = { from: today, to: shown.to };
-  const scheduledDoses = listOccurrencesInRange(database, futureRange, today, product.id)
+  const records = readFutureRecords(database, today, product.id);
+  const scheduledDoses = listOccurrences(records, { from: today, to: shown.to }, today)
     .filter(isOpen)
     .flatMap((occurrence) => {
       const amount = convertDose(occurrence, product);

@@ -2,7 +2,11 @@ import type { SiteUses } from '../domain/doses/rotation';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { getLastSiteUses } from './injectionsRepository';
-import { listDueOccurrences, listOccurrencesInRange, listOpenOccurrences } from './occurrencesRepository';
+import {
+  listDueOccurrences,
+  listOccurrencesInRange,
+  listOpenOccurrences,
+} from './occurrencesRepository';
 import { listActiveProducts } from './productsRepository';
 import { joinProducts, type ProductOccurrence } from './scheduleOverviewRepository';
 import { listSchedules } from './schedulesRepository';

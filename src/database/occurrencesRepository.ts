@@ -9,6 +9,7 @@ import { splitLocalDateTime, type LocalDateTime } from '../domain/schedules/loca
 import {
   listNextOccurrences,
   listOccurrences,
+  omitStoppedSchedules,
   toOccurrenceId,
   type Occurrence,
   type OccurrenceKey,
@@ -23,7 +24,7 @@ import { injections } from './schema/doses';
 import { skippedOccurrences } from './schema/schedules';
 
 /** Reads the rows that decide the occurrences in `range`, of one product or of all. */
-export function readScheduleRecords(
+function readScheduleRecords(
   database: Database,
   range: DateRange,
   productId?: string,
@@ -59,6 +60,16 @@ export function readScheduleRecords(
   };
 }
 
+/** Reads the rows that decide which doses are asked for from `today` on. */
+export function readFutureRecords(
+  database: Database,
+  today: LocalDate,
+  productId?: string,
+): ScheduleRecords {
+  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE }, productId);
+  return omitStoppedSchedules(records, listSchedules(database));
+}
+
 export function listOccurrencesInRange(
   database: Database,
   range: DateRange,
@@ -74,8 +85,7 @@ export function listOpenOccurrences(
   today: LocalDate,
   limit: number,
 ): Occurrence[] {
-  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE });
-  return listNextOccurrences(records, today, limit);
+  return listNextOccurrences(readFutureRecords(database, today), today, limit);
 }
 
 export function findOccurrence(
@@ -106,15 +116,14 @@ export function findOpenOccurrence(
   return matchOccurrence(occurrences, timestamp);
 }
 
-/** Lists what is due or overdue at `now`. A paused or deleted schedule asks for nothing. */
+/** Lists what is due or overdue at `now`. */
 export function listDueOccurrences(database: Database, now: Timestamp): Occurrence[] {
-  const runningIds = listSchedules(database)
-    .filter(({ isPaused }) => !isPaused)
-    .map(({ scheduleId }) => scheduleId);
-  const occurrences = listOccurrencesInRange(database, getDueRange(now.localDate), now.localDate);
-  return selectDueOccurrences(occurrences, now).filter(({ scheduleId }) =>
-    runningIds.includes(scheduleId),
+  const range = getDueRange(now.localDate);
+  const records = omitStoppedSchedules(
+    readScheduleRecords(database, range),
+    listSchedules(database),
   );
+  return selectDueOccurrences(listOccurrences(records, range, now.localDate), now);
 }
 
 export function getAdherence(database: Database, range: DateRange, today: LocalDate): Adherence {

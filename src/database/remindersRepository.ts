@@ -1,9 +1,12 @@
 import { formatDose } from '../domain/doses/formatDose';
 import type { Formatter } from '../domain/format/formatter';
-import { MAX_QUEUED_REMINDERS, planReminders, type Reminder } from '../domain/reminders/planReminders';
-import { toLocalDateTime } from '../domain/schedules/localDateTime';
+import {
+  MAX_QUEUED_REMINDERS,
+  planReminders,
+  type Reminder,
+} from '../domain/reminders/planReminders';
 import { toOccurrenceId } from '../domain/schedules/occurrences';
-import type { Timestamp } from '../domain/time/timestamp';
+import { createTimestamp, type Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { listDueOccurrences, listOpenOccurrences } from './occurrencesRepository';
 import { listAllProducts } from './productsRepository';
@@ -23,14 +26,16 @@ export interface ReminderPlan {
 
 export function getReminderPlan(database: Database, options: ReminderPlanOptions): ReminderPlan {
   const { now, timeZone, formatter, showsProduct } = options;
-  const currentTime = toLocalDateTime(now);
-  const elapsed = listDueOccurrences(database, now).filter(
-    ({ scheduledFor }) => scheduledFor <= currentTime,
-  );
+  // Instants decide for today, because its wall-clock time can repeat when daylight saving ends.
+  const elapsedIds = listDueOccurrences(database, now)
+    .filter(
+      ({ localDate, localTime }) => createTimestamp(localDate, localTime, timeZone).at <= now.at,
+    )
+    .map(toOccurrenceId);
   // One more than the queue holds shows whether the schedules continue after it.
-  const limit = elapsed.length + MAX_QUEUED_REMINDERS + 1;
+  const limit = elapsedIds.length + MAX_QUEUED_REMINDERS + 1;
   const future = listOpenOccurrences(database, now.localDate, limit).filter(
-    ({ scheduledFor }) => scheduledFor > currentTime,
+    (occurrence) => !elapsedIds.includes(toOccurrenceId(occurrence)),
   );
   const productNames = new Map(listAllProducts(database).map(({ id, name }) => [id, name]));
   return {
@@ -41,6 +46,6 @@ export function getReminderPlan(database: Database, options: ReminderPlanOptions
           ? `${productNames.get(occurrence.productId)} · ${formatDose(formatter, occurrence)}`
           : null,
     }),
-    elapsedIds: elapsed.map(toOccurrenceId),
+    elapsedIds,
   };
 }

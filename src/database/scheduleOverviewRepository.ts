@@ -1,8 +1,8 @@
 import { listNextOccurrences, type Occurrence } from '../domain/schedules/occurrences';
-import { MAX_LOCAL_DATE, type ScheduleVersion } from '../domain/schedules/scheduleRule';
+import type { ScheduleVersion } from '../domain/schedules/scheduleRule';
 import { getTrailingRange, type LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
-import { listOccurrencesInRange, readScheduleRecords } from './occurrencesRepository';
+import { listOccurrencesInRange, readFutureRecords } from './occurrencesRepository';
 import { listAllProducts } from './productsRepository';
 import { listSchedules } from './schedulesRepository';
 import type { Product } from './schema/doses';
@@ -32,7 +32,7 @@ export function joinProducts<Item extends { productId: string }>(
 
 /** Lists the running schedules first, each group by time of day. */
 export function listScheduleSummaries(database: Database, today: LocalDate): ScheduleSummary[] {
-  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE });
+  const records = readFutureRecords(database, today);
   return joinProducts(listAllProducts(database), listSchedules(database))
     .map(({ product, ...schedule }) => {
       const versions = records.versions.filter(

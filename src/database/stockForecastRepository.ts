@@ -1,8 +1,7 @@
-import { MAX_LOCAL_DATE } from '../domain/schedules/scheduleRule';
 import { forecastStock, type StockForecast } from '../domain/schedules/stockForecast';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
-import { readScheduleRecords } from './occurrencesRepository';
+import { readFutureRecords } from './occurrencesRepository';
 import type { Product } from './schema/doses';
 
 /** Returns null if no schedule asks for another dose of `product`. */
@@ -11,6 +10,6 @@ export function getStockForecast(
   product: Product,
   today: LocalDate,
 ): StockForecast | null {
-  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE }, product.id);
+  const records = readFutureRecords(database, today, product.id);
   return forecastStock(product, records, today);
 }

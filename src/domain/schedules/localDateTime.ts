@@ -8,7 +8,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 
 export type WallClock = Pick<Timestamp, 'localDate' | 'localTime'>;
 
-export function toLocalDateTime({ localDate, localTime }: WallClock): LocalDateTime {
+function toLocalDateTime({ localDate, localTime }: WallClock): LocalDateTime {
   return `${localDate}T${localTime}`;
 }
 

@@ -44,6 +44,17 @@ export function isOpen({ status }: Occurrence): boolean {
   return status !== 'taken' && status !== 'skipped';
 }
 
+/** A paused or deleted schedule asks for nothing, not even a dose that is overdue or reopened. */
+export function omitStoppedSchedules(
+  records: ScheduleRecords,
+  currentVersions: ScheduleVersion[],
+): ScheduleRecords {
+  const versions = records.versions.filter(({ scheduleId }) =>
+    currentVersions.some((current) => current.scheduleId === scheduleId && !current.isPaused),
+  );
+  return { ...records, versions };
+}
+
 function getOpenStatus(localDate: LocalDate, today: LocalDate): OccurrenceStatus {
   if (localDate === today) return 'due';
   return localDate < today ? 'overdue' : 'upcoming';

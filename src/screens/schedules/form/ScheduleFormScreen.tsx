@@ -19,7 +19,7 @@ import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useTime';
 import type { RouteProps } from '../../../navigation/routes';
-import { NoProductsState } from '../NoProductsState';
+import { NoProductsState } from '../../doses/inventory/NoProductsState';
 import { useReminderStore } from '../reminders/useReminderStore';
 import type { SchedulesRoutes } from '../routes';
 import { DoseChangesCard } from './DoseChangesCard';

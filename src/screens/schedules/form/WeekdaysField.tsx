@@ -27,7 +27,9 @@ export function WeekdaysField({ control }: { control: ScheduleControl }): ReactE
               aria-label={name}
               aria-checked={isSelected}
               hitSlop={2}
-              onPress={() => field.onChange(isSelected ? otherDays : [...otherDays, weekday].sort())}
+              onPress={() =>
+                field.onChange(isSelected ? otherDays : [...otherDays, weekday].sort())
+              }
               style={[styles.day, isSelected && styles.selected]}
             >
               <AppText

@@ -13,7 +13,7 @@ import { toOccurrenceId } from '../../../domain/schedules/occurrences';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
 import { useToday } from '../../../hooks/useTime';
 import type { RouteProps } from '../../../navigation/routes';
-import { NoProductsState } from '../NoProductsState';
+import { NoProductsState } from '../../doses/inventory/NoProductsState';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { AdherenceCard } from './AdherenceCard';
 import { OccurrenceRow } from './OccurrenceRow';

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Row, Stack } from '../../../components/Stack';
 import {
   countDaysSinceUse,
+  getSiteRecency,
   isRecentUse,
   suggestSite,
   type SiteUses,
@@ -13,7 +14,9 @@ import { countDaysBetween, type LocalDate } from '../../../domain/time/localDate
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSetting } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useTime';
+import type { Tone } from '../../../theme/theme';
 import { BodyThumbnail } from '../../doses/bodyMap/BodyThumbnail';
+import { RECENCY_TONES } from '../../doses/bodyMap/recencyTones';
 
 export const FIGURE_HEIGHT = 122;
 const MAX_WEEKDAY_AGE_DAYS = 6;
@@ -46,6 +49,8 @@ export function DoseSummary({ siteUses, showsSites, children }: DoseSummaryProps
   const today = useToday();
   const nextSite = suggestSite(siteUses, useSetting('disabledSites'));
   const lastSite = findLastSite(siteUses);
+  const getRecencyTone = (siteCode: SiteCode): Tone =>
+    RECENCY_TONES[getSiteRecency(countDaysSinceUse(siteUses, siteCode, today))];
   if (!showsSites) return <Stack gap="none">{children}</Stack>;
   return (
     <Row>
@@ -72,7 +77,9 @@ export function DoseSummary({ siteUses, showsSites, children }: DoseSummaryProps
         height={FIGURE_HEIGHT}
         markers={[
           ...(nextSite ? [{ siteCode: nextSite, tone: 'accent' as const }] : []),
-          ...(lastSite ? [{ siteCode: lastSite.siteCode, tone: 'danger' as const }] : []),
+          ...(lastSite
+            ? [{ siteCode: lastSite.siteCode, tone: getRecencyTone(lastSite.siteCode) }]
+            : []),
         ]}
       />
     </Row>

@@ -87,7 +87,11 @@ export function NextDoseCard(): ReactElement {
             isFlexible
             onPress={() => logOccurrence(occurrence)}
           />
-          <Button label="Skip" style={{ minWidth: 76 }} onPress={() => skipOccurrence(occurrence)} />
+          <Button
+            label="Skip"
+            style={{ minWidth: 76 }}
+            onPress={() => skipOccurrence(occurrence)}
+          />
         </Row>
       )}
       <TodayRows due={due.slice(1)} closed={closed} siteUses={siteUses} />

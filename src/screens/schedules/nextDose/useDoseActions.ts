@@ -1,4 +1,8 @@
-import { deleteInjection, getLastSiteUses, saveInjection } from '../../../database/injectionsRepository';
+import {
+  deleteInjection,
+  getLastSiteUses,
+  saveInjection,
+} from '../../../database/injectionsRepository';
 import type { ProductOccurrence } from '../../../database/scheduleOverviewRepository';
 import { convertDose } from '../../../domain/doses/convertDose';
 import { needsSite } from '../../../domain/doses/product';
