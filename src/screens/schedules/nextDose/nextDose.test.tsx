@@ -7,7 +7,7 @@ import {
   seedTakenOccurrence,
 } from '../../../../test/support/scheduleFixtures';
 import { backgroundApp, pressControl } from '../../../../test/support/userActions';
-import { listInjections } from '../../../database/injectionsRepository';
+import { listInjectionsInRange } from '../../../database/injectionsRepository';
 import { getProduct } from '../../../database/productsRepository';
 import { SITE_CODES } from '../../../domain/doses/sites';
 import { MS_PER_DAY } from '../../../domain/time/localDate';
@@ -28,7 +28,8 @@ function seedSecondProduct(database) {
   seedSchedule(database, { scheduleId: 'second', productId: 'pen', dose: 5 });
 }
 
-const listDoses = (database) => listInjections(database, 10, null);
+const listDoses = (database) =>
+  listInjectionsInRange(database, { from: '2027-01-01', to: '2027-01-31' }, null);
 
 test('a product without a schedule leads to the schedule form', async () => {
   await renderApp({ seed: seedProduct });
