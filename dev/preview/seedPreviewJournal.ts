@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/services';
 import { openSession } from '../../src/services/startup/openSession';
 import { readTimestamp } from '../../src/stores/timeStore';
 import { seedDemoJournal } from '../demo/seedDemoJournal';
+import { seedPreviewPhotos } from './photos/seedPreviewPhotos';
 
 /** Fills a journal that has not been onboarded with `dayCount` days of demo records. */
 export async function seedPreviewJournal(services: Services, dayCount: number): Promise<void> {
@@ -16,6 +17,7 @@ export async function seedPreviewJournal(services: Services, dayCount: number): 
         dayCount,
       }),
     );
+    await seedPreviewPhotos(services, journal, dayCount);
   }
   journal.connection.close();
 }

@@ -5,7 +5,7 @@ import type { CoreServices } from '../../../src/services/coreServices';
 import type { ImageCache, SystemPicker } from '../../../src/services/photos/photoAdapters';
 import { createPhotoPicker } from '../../../src/services/photos/photoPicker';
 import type { PhotoServices } from '../../../src/services/photos/photoServices';
-import { createPhotoStore } from '../../../src/services/photos/photoStore';
+import { createPhotoStore, toJpegDataUri } from '../../../src/services/photos/photoStore';
 import { conditionsStore } from '../../standIns/conditions';
 import { browserPhotoFiles } from './browserPhotoFiles';
 import { drawSamplePhoto } from './drawSamplePhoto';
@@ -15,7 +15,10 @@ const systemPicker: SystemPicker = {
   async pickImage(source) {
     if (source === 'library') return expoSystemPicker.pickImage(source);
     if (conditionsStore.getState().isPermissionDenied) return { status: 'denied' };
-    return { status: 'picked', uri: drawSamplePhoto({ pose: 'front', girth: 0.1, sceneIndex: 1 }) };
+    return {
+      status: 'picked',
+      uri: toJpegDataUri(drawSamplePhoto({ pose: 'front', girth: 0.1, sceneIndex: 1 })),
+    };
   },
   takePendingUri: async () => null,
 };

@@ -66,7 +66,7 @@ function drawFigure(context: CanvasRenderingContext2D, { pose, girth }: SampleFi
     fillPath(SKIN_COLOR, `M${isSide ? -24 : -37} 128a37 43 0 1 0 74 0a37 40 0 1 0-74 0`);
 }
 
-/** Draws a standing figure in a room, and returns it as a JPEG `data:` URI. */
+/** Draws a standing figure in a room, and returns it as a base64 JPEG. */
 export function drawSamplePhoto(figure: SampleFigure): string {
   const canvas = document.createElement('canvas');
   canvas.width = WIDTH;
@@ -75,5 +75,5 @@ export function drawSamplePhoto(figure: SampleFigure): string {
   if (context === null) throw new Error('The canvas has no 2d context');
   drawRoom(context, figure.sceneIndex);
   drawFigure(context, figure);
-  return canvas.toDataURL('image/jpeg', 0.85);
+  return canvas.toDataURL('image/jpeg', 0.85).replace(/^.*?,/, '');
 }

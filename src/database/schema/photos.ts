@@ -1,9 +1,10 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { POSES } from '../../domain/photos/progressPhoto';
 import { timedRecordColumns } from './columns';
 
 export const progressPhotos = sqliteTable(
   'progressPhotos',
-  { ...timedRecordColumns, fileName: text().notNull(), pose: text() },
+  { ...timedRecordColumns, fileName: text().notNull(), pose: text({ enum: POSES }) },
   (table) => [index('progressPhotos_date').on(table.localDate, table.at)],
 );
 

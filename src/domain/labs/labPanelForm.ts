@@ -65,6 +65,12 @@ function createMarkerFieldsSchema(
     .pipe(labMarkerSchema);
 }
 
+/** Null keeps the index of each error. A wholly blank panel stays, so that it fails validation. */
+function skipBlankMarkers(markers: MarkerFields[]): (MarkerFields | null)[] {
+  if (markers.every(isBlankMarker)) return markers;
+  return markers.map((fields) => (isBlankMarker(fields) ? null : fields));
+}
+
 export function createLabPanelFormSchema(
   separator: DecimalSeparator,
   today: LocalDate,
@@ -73,7 +79,11 @@ export function createLabPanelFormSchema(
   return z.object({
     localDate: localDate.refine((date) => date <= today, 'This date is in the future.'),
     labName: labName.unwrap().transform((name) => name || null),
-    markers: z.array(createMarkerFieldsSchema(separator)).min(1),
+    markers: z
+      .custom<MarkerFields[]>()
+      .transform(skipBlankMarkers)
+      .pipe(z.array(createMarkerFieldsSchema(separator).nullable()))
+      .transform((markers) => markers.filter((marker) => marker !== null)),
   });
 }
 

@@ -1,6 +1,11 @@
 import type { PickedPhoto } from './photoPicker';
 import type { PhotoStore } from './photoStore';
 
+/** For a photo whose record is gone. It never rejects: the next launch deletes what remains. */
+export async function discardPhoto(photoStore: PhotoStore, fileName: string): Promise<void> {
+  await photoStore.deletePhoto(fileName).catch(() => undefined);
+}
+
 /** Writes `photo`, then its record. If `writeRecord` throws, the files are removed again. */
 export async function savePhotoWithRecord(
   photoStore: PhotoStore,
@@ -12,7 +17,7 @@ export async function savePhotoWithRecord(
   try {
     writeRecord();
   } catch (error) {
-    await photoStore.deletePhoto(fileName);
+    await discardPhoto(photoStore, fileName);
     throw error;
   }
 }
@@ -23,8 +28,9 @@ export async function deleteOrphanedPhotos(
   listReferencedFileNames: () => string[],
 ): Promise<void> {
   const storedFileNames = await photoStore.listFileNames();
+  if (storedFileNames.length === 0) return;
   const referencedFileNames = new Set(listReferencedFileNames());
   for (const fileName of storedFileNames) {
-    if (!referencedFileNames.has(fileName)) await photoStore.deletePhoto(fileName);
+    if (!referencedFileNames.has(fileName)) await discardPhoto(photoStore, fileName);
   }
 }
