@@ -15,7 +15,7 @@ export interface RangeGauge {
 export function layoutRangeGauge(result: ReferenceRange & { value: number }): RangeGauge {
   const { value, refLow, refHigh } = result;
   const limits = [refLow, refHigh].filter((limit) => limit !== null);
-  // A single limit gives no scale, so half of its own size stands in for the width of the range.
+  // A single limit gives no scale, so the gauge covers a quarter of it on each side.
   const anchors =
     limits.length === 1 ? limits.flatMap((limit) => [limit * 0.75, limit * 1.25]) : limits;
   const [min, max] = getExtent([value, ...anchors]);
