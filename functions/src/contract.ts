@@ -82,7 +82,9 @@ export const scanMealRequestSchema = z.strictObject({
 });
 export type ScanMealRequest = z.infer<typeof scanMealRequestSchema>;
 
-const macroGramsSchema = z.number().min(0).max(2_000);
+export const MEAL_ITEM_LIMITS = { grams: 5_000, kcal: 10_000, macroGrams: 2_000 } as const;
+
+const macroGramsSchema = z.number().min(0).max(MEAL_ITEM_LIMITS.macroGrams);
 
 /** `p`, `c` and `f` are grams of protein, carbohydrate and fat. No items means no food found. */
 export const scanMealResponseSchema = z.object({
@@ -90,8 +92,8 @@ export const scanMealResponseSchema = z.object({
     .array(
       z.object({
         name: z.string().trim().min(1).max(LIMITS.mealItemNameLength),
-        grams: z.number().positive().max(5_000),
-        kcal: z.number().min(0).max(10_000),
+        grams: z.number().positive().max(MEAL_ITEM_LIMITS.grams),
+        kcal: z.number().min(0).max(MEAL_ITEM_LIMITS.kcal),
         p: macroGramsSchema,
         c: macroGramsSchema,
         f: macroGramsSchema,

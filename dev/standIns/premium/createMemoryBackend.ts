@@ -1,6 +1,7 @@
 import { isEntitled, type Entitlement, type Purchase } from '../../../functions/src/contract';
 import type { Credentials } from '../../../src/domain/premium/credentials';
 import { PremiumError } from '../../../src/domain/premium/premiumError';
+import { MS_PER_DAY } from '../../../src/domain/time/localDate';
 import type { Clock } from '../../../src/services/coreServices';
 import type { Backend, Network } from '../../../src/services/premium/premiumServices';
 import { TEST_LOGIN } from '../../emulators/settings';
@@ -8,7 +9,6 @@ import { SAMPLE_ANSWER, SAMPLE_ITEMS } from '../../functions/sampleReplies';
 import { findTriggeredFailure, MIN_FOOD_IMAGE_BYTES } from '../../functions/sampleTriggers';
 import { simulateCall } from '../conditions';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAY_COUNTS = { trial: 3, active: 365, expired: -1 };
 
 interface MemoryAccount extends Credentials {
@@ -25,7 +25,7 @@ export function createSampleEntitlement(scenario: string, now: number): Entitlem
   if (scenario !== 'trial' && scenario !== 'active' && scenario !== 'expired') {
     return { status: 'none', trialEndsAt: null, periodEnd: null, checkedAt: now };
   }
-  const periodEnd = now + PERIOD_DAY_COUNTS[scenario] * DAY_MS;
+  const periodEnd = now + PERIOD_DAY_COUNTS[scenario] * MS_PER_DAY;
   const trialEndsAt = scenario === 'trial' ? periodEnd : null;
   return { status: scenario, trialEndsAt, periodEnd, checkedAt: now };
 }

@@ -13,7 +13,7 @@ export type AccountAction = 'signUp' | 'signIn' | 'resetPassword';
 
 const emailSchema = z.string().trim().pipe(z.email('Enter your e-mail address.'));
 
-export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+const currentPasswordSchema = z.string().min(1, 'Enter your password.');
 
 const newPasswordSchema = z
   .string()
@@ -24,3 +24,5 @@ export const CREDENTIALS_SCHEMAS: Record<AccountAction, z.ZodType<Credentials, C
   signIn: z.object({ email: emailSchema, password: currentPasswordSchema }),
   resetPassword: z.object({ email: emailSchema, password: z.string() }),
 };
+
+export const accountDeletionSchema = z.object({ password: currentPasswordSchema });

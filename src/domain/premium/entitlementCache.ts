@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { entitlementSchema, isEntitled, type Entitlement } from '../../../functions/src/contract';
-import { MS_PER_MINUTE } from '../time/localDate';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/localDate';
 
-const PREMIUM_SYNC_INTERVAL_MS = 6 * 60 * MS_PER_MINUTE;
+const PREMIUM_SYNC_INTERVAL_MS = 6 * MS_PER_HOUR;
 /** Short, so that a renewal or a completed pending payment takes effect on the next foreground. */
 const FREE_SYNC_INTERVAL_MS = MS_PER_MINUTE;
 

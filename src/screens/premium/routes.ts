@@ -1,3 +1,4 @@
 export type PremiumRoutes = {
   Paywall: undefined;
+  Account: undefined;
 };

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Stack';
+import type { ChatMessage } from '../../../database/schema/chat';
+import { RADIUS, SPACING } from '../../../theme/layout';
+import { createStylesHook, useTheme } from '../../../theme/useTheme';
+import { ReplyText } from './ReplyText';
+
+interface MessageListProps {
+  /** Oldest first. */
+  messages: ChatMessage[];
+  isReplyPending: boolean;
+  onStartReached(): void;
+}
+
+function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
+  const styles = useStyles();
+  return message.role === 'user' ? (
+    <View style={[styles.bubble, styles.question]}>
+      <AppText color="onAccent" selectable>
+        {message.text}
+      </AppText>
+    </View>
+  ) : (
+    <View style={[styles.bubble, styles.reply]}>
+      <ReplyText markdown={message.text} />
+    </View>
+  );
+}
+
+function PendingBubble(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Row style={[styles.bubble, styles.reply, styles.pending]}>
+      <ActivityIndicator color={colors.accent} aria-hidden />
+      <AppText color="secondary" aria-live="polite">
+        Writing an answer
+      </AppText>
+    </Row>
+  );
+}
+
+export function MessageList({
+  messages,
+  isReplyPending,
+  onStartReached,
+}: MessageListProps): ReactElement {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const lastQuestionIndex = messages.findLastIndex(({ role }) => role === 'user');
+  const lastMessageId = messages.at(-1)?.id;
+  const scrollToLastQuestion = useEffectEvent(() => {
+    if (lastQuestionIndex > 0) void listRef.current?.scrollToIndex({ index: lastQuestionIndex });
+  });
+
+  // The last question goes to the top, so that a long reply is read from its start.
+  useEffect(() => scrollToLastQuestion(), [lastMessageId, isReplyPending]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      keyExtractor={(message) => message.id}
+      getItemType={(message) => message.role}
+      renderItem={({ item }) => <MessageBubble message={item} />}
+      initialScrollIndex={Math.max(0, lastQuestionIndex)}
+      onStartReached={onStartReached}
+      ListFooterComponent={isReplyPending ? <PendingBubble /> : null}
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  content: { paddingBottom: SPACING.sm },
+  bubble: {
+    marginHorizontal: SPACING.lg,
+    marginVertical: 6,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: 18,
+  },
+  question: {
+    alignSelf: 'flex-end',
+    maxWidth: '80%',
+    borderBottomRightRadius: RADIUS.field / 2,
+    backgroundColor: colors.accent,
+  },
+  reply: {
+    borderBottomLeftRadius: RADIUS.field / 2,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  pending: { alignSelf: 'flex-start' },
+}));

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { LIMITS } from '../../../../functions/src/contract';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { ListCard } from '../../../components/lists/ListCard';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Row, Stack } from '../../../components/Stack';
+import type { MealItem } from '../../../domain/food/nutrients';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/layout';
+import { ItemForm } from './ItemForm';
+
+interface ItemsCardProps {
+  items: MealItem[];
+  error: string | undefined;
+  onChange(items: MealItem[]): void;
+}
+
+export function ItemsCard({ items, error, onChange }: ItemsCardProps): ReactElement {
+  const { formatNumber } = useFormatter();
+  // `items.length` stands for a new item.
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  function replaceItem(index: number, replacement: MealItem[]): void {
+    onChange([...items.slice(0, index), ...replacement, ...items.slice(index + 1)]);
+    setEditedIndex(null);
+  }
+
+  return (
+    <>
+      <ListCard label="In the photo" summary="kcal">
+        {items.map(({ name, grams, kcal, p, c, f }, index) => (
+          <ListRow
+            key={index}
+            title={name}
+            subtitle={`${formatNumber(grams, 1)} g · P ${formatNumber(p)} · C ${formatNumber(c)} · F ${formatNumber(f)}`}
+            trailing={
+              <Row>
+                <AppText variant="value">{formatNumber(kcal)}</AppText>
+                <Icon name="create-outline" size={18} color="accent" />
+              </Row>
+            }
+            trailingLabel={`${formatNumber(kcal)} kcal`}
+            onPress={() => setEditedIndex(index)}
+          />
+        ))}
+        <Stack style={{ paddingVertical: SPACING.md }}>
+          {error ? <Notice tone="danger" message={error} /> : null}
+          <Button
+            label="Add a food"
+            icon="add"
+            isCompact
+            isDisabled={items.length >= LIMITS.mealItemCount}
+            onPress={() => setEditedIndex(items.length)}
+          />
+        </Stack>
+      </ListCard>
+      {editedIndex !== null && (
+        <Sheet
+          title={editedIndex < items.length ? 'Edit food' : 'Add a food'}
+          onClose={() => setEditedIndex(null)}
+        >
+          <ItemForm
+            item={items[editedIndex] ?? null}
+            onDone={(item) => replaceItem(editedIndex, [item])}
+            onRemove={() => replaceItem(editedIndex, [])}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
