@@ -16,7 +16,7 @@ import {
   scanMealResponseSchema,
   syncEntitlementResponseSchema,
 } from '../../../functions/src/contract';
-import { PremiumError } from '../../domain/premium/premiumError';
+import { getErrorReason, PremiumError } from '../../domain/premium/premiumError';
 import type { Backend } from '../../services/premium/premiumServices';
 import { mapFirebaseErrors } from './firebaseErrors';
 
@@ -86,7 +86,10 @@ export function createFirebaseBackend({ createClient, hasSession }: FirebaseConn
           await signInWithEmailAndPassword(getClient().auth, email, password);
         }),
       sendPasswordReset: (email) =>
-        mapFirebaseErrors(() => sendPasswordResetEmail(getClient().auth, email)),
+        mapFirebaseErrors(() => sendPasswordResetEmail(getClient().auth, email)).catch((error) => {
+          // Without enumeration protection, Auth rejects an e-mail that has no account.
+          if (getErrorReason(error) !== 'invalid-credential') throw error;
+        }),
       signOut: () =>
         mapFirebaseErrors(async () => {
           if (await hasSession()) await signOut(getClient().auth);

@@ -1,6 +1,6 @@
 import { PremiumError } from '../../domain/premium/premiumError';
 
-export const DEADLINE_MS = 30_000;
+const DEADLINE_MS = 30_000;
 
 /** Rejects with `timeout` after `DEADLINE_MS`. Firebase's own timeout excludes the token refresh. */
 export function withDeadline<Result>(request: Promise<Result>): Promise<Result> {
