@@ -25,11 +25,11 @@ test('sign-in after a password reset', async ({ page }) => {
   await captureScreen(page, 'sign-in');
 });
 
-for (const [name, parameters] of Object.entries({
-  loading: { entitlement: 'none', delay: 60_000 },
-  failed: { entitlement: 'none', fail: 1 },
-  expired: { entitlement: 'expired' },
-})) {
+for (const [name, parameters] of [
+  ['loading', { entitlement: 'none', delay: 60_000 }],
+  ['failed', { entitlement: 'none', fail: 1 }],
+  ['expired', { entitlement: 'expired' }],
+] as const) {
   test(`paywall: ${name}`, async ({ page }) => {
     await openPreview(page, { demo: 0, ...parameters });
     await openModule(page, 'Assistant');

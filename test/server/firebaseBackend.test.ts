@@ -38,6 +38,8 @@ async function signUp() {
 
 /** Fails every request whose URL contains `urlPart`, as a lost connection does. */
 function failRequests(urlPart) {
+  // Auth leaves its timeout timer running after a failed request, which would keep Jest alive.
+  jest.useFakeTimers({ advanceTimers: true });
   const sendRequest = fetch;
   jest
     .spyOn(globalThis, 'fetch')
@@ -52,7 +54,10 @@ beforeEach(() => {
   keychainItems = new Map();
   credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 afterAll(closeApps);
 
 describe('session', () => {
