@@ -1,6 +1,6 @@
 import type { LocalTime } from '../time/timestamp';
 
-export interface TimeOfDay {
+interface TimeOfDay {
   localTime: LocalTime;
   isUtc: boolean;
 }
