@@ -1,10 +1,21 @@
 import type { TypedDose } from '../domain/doses/injection';
-import { isOpen, type Occurrence, type OccurrenceKey } from '../domain/schedules/occurrences';
+import {
+  isOpen,
+  listNextOccurrences,
+  type Occurrence,
+  type OccurrenceKey,
+} from '../domain/schedules/occurrences';
+import { MAX_LOCAL_DATE } from '../domain/schedules/scheduleRule';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { findInjection, findLastInjection, type InjectionEntry } from './injectionsRepository';
-import { findOccurrence, findOpenOccurrence, listDueOccurrences } from './occurrencesRepository';
+import {
+  findOccurrence,
+  findOpenOccurrence,
+  listDueOccurrences,
+  readScheduleRecords,
+} from './occurrencesRepository';
 
 type ScheduleLink = Pick<InjectionEntry, 'scheduleId' | 'scheduledFor'>;
 
@@ -26,13 +37,26 @@ export function listLikelyProductIds(database: Database, now: Timestamp): string
   return lastInjection ? [...dueIds, lastInjection.productId] : dueIds;
 }
 
-/** Returns the dose that the user scheduled for about `now`, or else the one that they last took. */
+function findNextOccurrence(
+  database: Database,
+  productId: string,
+  today: LocalDate,
+): Occurrence | null {
+  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE }, productId);
+  return listNextOccurrences(records, today, 1)[0] ?? null;
+}
+
+/** Returns the dose that is scheduled for about `now`, else the last taken, else the next scheduled. */
 export function findPrefillDose(
   database: Database,
   productId: string,
   now: Timestamp,
 ): TypedDose | null {
-  return findOpenOccurrence(database, productId, now) ?? findLastInjection(database, productId);
+  return (
+    findOpenOccurrence(database, productId, now) ??
+    findLastInjection(database, productId) ??
+    findNextOccurrence(database, productId, now.localDate)
+  );
 }
 
 /** An edit keeps its link. A new dose, or one moved to another product, fulfils an open occurrence. */

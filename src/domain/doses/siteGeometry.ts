@@ -7,12 +7,12 @@ export type Figure = Settings['bodyFigure'];
 interface FigureGeometry {
   centerX: Record<BodySide, number>;
   top: number;
-  height: number;
   /** Each site's distance to the user's left of the center line, and its y coordinate. */
   sites: Record<SiteCode, [number, number]>;
 }
 
 export const FIGURE_WIDTH = 650;
+export const FIGURE_HEIGHT = 850;
 
 /** The closest sites are 100 units apart, so their 44 pt touch targets overlap below this scale. */
 const MIN_MAP_SCALE = 0.44;
@@ -23,7 +23,6 @@ const FIGURES: Record<Figure, FigureGeometry> = {
   male: {
     centerX: { front: 364, back: 1084 },
     top: 85,
-    height: 850,
     sites: {
       abd_ul: [50, 510],
       abd_ur: [-50, 510],
@@ -39,8 +38,7 @@ const FIGURES: Record<Figure, FigureGeometry> = {
   },
   female: {
     centerX: { front: 320, back: 1143 },
-    top: -8,
-    height: 920,
+    top: 66,
     sites: {
       abd_ul: [50, 510],
       abd_ur: [-50, 510],
@@ -61,13 +59,13 @@ export function getMapScale(availableWidth: number): number {
   return Math.min(Math.max(availableWidth / FIGURE_WIDTH, MIN_MAP_SCALE), MAX_MAP_SCALE);
 }
 
-export function getFigureHeight(figure: Figure): number {
-  return FIGURES[figure].height;
+export function getCenterX(figure: Figure, side: BodySide): number {
+  return FIGURES[figure].centerX[side];
 }
 
 export function getViewBox(figure: Figure, side: BodySide): string {
-  const { centerX, top, height } = FIGURES[figure];
-  return `${centerX[side] - FIGURE_WIDTH / 2} ${top} ${FIGURE_WIDTH} ${height}`;
+  const { centerX, top } = FIGURES[figure];
+  return `${centerX[side] - FIGURE_WIDTH / 2} ${top} ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFigureHeight, getSitePosition } from '../../../domain/doses/siteGeometry';
+import { FIGURE_HEIGHT, getSitePosition } from '../../../domain/doses/siteGeometry';
 import { getSiteSide, SITES, type SiteCode } from '../../../domain/doses/sites';
 import { useSetting } from '../../../hooks/useSettings';
 import { RADIUS } from '../../../theme/layout';
@@ -22,7 +22,7 @@ export function BodyThumbnail({ markers, height }: BodyThumbnailProps): ReactEle
   const { colors } = useTheme();
   const figure = useSetting('bodyFigure');
   const side = getSiteSide(markers[0]?.siteCode ?? null);
-  const scale = height / getFigureHeight(figure);
+  const scale = height / FIGURE_HEIGHT;
   return (
     <View aria-hidden>
       <Silhouette figure={figure} side={side} scale={scale} />

@@ -9,7 +9,8 @@ import { bodyFront } from 'react-native-body-highlighter/dist/assets/bodyFront';
 import Svg, { G, Path } from 'react-native-svg';
 import {
   FIGURE_WIDTH,
-  getFigureHeight,
+  FIGURE_HEIGHT,
+  getCenterX,
   getViewBox,
   type Figure,
 } from '../../../domain/doses/siteGeometry';
@@ -20,7 +21,7 @@ import { useTheme } from '../../../theme/useTheme';
 const CROPPED_PARTS: BodyPart['slug'][] = ['knees', 'tibialis', 'calves', 'ankles', 'feet'];
 
 /** Wide enough to close the gaps between the library's muscle shapes. */
-const STROKE_WIDTH = 11;
+const STROKE_WIDTH = 14;
 
 function listPaths(parts: BodyPart[]): string[] {
   return parts
@@ -28,9 +29,18 @@ function listPaths(parts: BodyPart[]): string[] {
     .flatMap(({ path }) => Object.values(path ?? {}).flat());
 }
 
+/** The library's female head is tilted and detached from the neck, so the app draws its own. */
+function listFemalePaths(parts: BodyPart[], side: BodySide): string[] {
+  const head = `M ${getCenterX('female', side)} 80 c 40 0 58 30 60 70 c 2 36 6 58 14 76 q -22 16 -50 10 q 0 34 26 52 h -100 q 26 -18 26 -52 q -28 6 -50 -10 c 8 -18 12 -40 14 -76 c 2 -40 20 -70 60 -70 z`;
+  return [head, ...listPaths(parts.filter(({ slug }) => slug !== 'head' && slug !== 'hair'))];
+}
+
 const PATHS: Record<Figure, Record<BodySide, string[]>> = {
   male: { front: listPaths(bodyFront), back: listPaths(bodyBack) },
-  female: { front: listPaths(bodyFemaleFront), back: listPaths(bodyFemaleBack) },
+  female: {
+    front: listFemalePaths(bodyFemaleFront, 'front'),
+    back: listFemalePaths(bodyFemaleBack, 'back'),
+  },
 };
 
 interface SilhouetteProps {
@@ -51,7 +61,7 @@ export const Silhouette = memo(function Silhouette({
     <View aria-hidden>
       <Svg
         width={FIGURE_WIDTH * scale}
-        height={getFigureHeight(figure) * scale}
+        height={FIGURE_HEIGHT * scale}
         viewBox={getViewBox(figure, side)}
       >
         <G fill={track} stroke={track} strokeWidth={STROKE_WIDTH} strokeLinejoin="round">

@@ -114,7 +114,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
+    borderWidth: 2,
   },
-  text: { fontFamily: FONTS.value, fontSize: 15, lineHeight: 20 },
+  text: { fontFamily: FONTS.value, fontSize: 14, lineHeight: 19 },
 }));

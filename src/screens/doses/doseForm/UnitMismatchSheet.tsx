@@ -30,7 +30,7 @@ export function UnitMismatchSheet({
   const { control, handleSubmit } = useRecordForm(schema, { dose: '' });
   const submit = handleSubmit(({ dose }) => onClose(convertDose({ dose, unit }, product)));
   return (
-    <SheetPanel title="How much stock did it use?" onClose={() => onClose(null)}>
+    <SheetPanel title="Deduct from stock?" onClose={() => onClose(null)}>
       <AppText color="secondary">{describeUnitMismatch(product, typedUnit)}</AppText>
       <TextField control={control} name="dose" label="Amount to deduct" unit={unit} isNumeric />
       <Button label="Deduct and save" variant="primary" onPress={submit} />

@@ -5,7 +5,9 @@ import { Row } from '../../../components/Stack';
 import { formatDose, formatStock } from '../../../domain/doses/formatDose';
 import { FORM_NAMES, type ProductDetails } from '../../../domain/doses/product';
 import { splitHalfLife } from '../../../domain/doses/productForm';
+import { getUseByDate } from '../../../domain/doses/stockStatus';
 import type { Formatter } from '../../../domain/format/formatter';
+import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/layout';
 
@@ -17,6 +19,9 @@ function formatHalfLife(formatter: Formatter, hours: number): string {
 /** Returns a label and a value for each fact. A fact that the user left out has a null value. */
 function listFacts(formatter: Formatter, product: ProductDetails): [string, string | null][] {
   const { strength, unit, volumeMl, reorderAt, useWithinDays, halfLifeHours } = product;
+  const useByDate = getUseByDate(product);
+  const formatDate = (date: LocalDate | null): string | null =>
+    date && formatter.formatDate(date, 'medium');
   return [
     [
       `One ${FORM_NAMES[product.form].container}`,
@@ -24,9 +29,10 @@ function listFacts(formatter: Formatter, product: ProductDetails): [string, stri
     ],
     ['Liquid', volumeMl === null ? null : formatDose(formatter, { dose: volumeMl, unit: 'ml' })],
     ['Low-stock alert', reorderAt === null ? 'Off' : formatStock(formatter, reorderAt, product)],
-    ['Expiry date', product.expiresOn && formatter.formatDate(product.expiresOn, 'medium')],
-    ['Opened', product.openedOn && formatter.formatDate(product.openedOn, 'medium')],
+    ['Expiry date', formatDate(product.expiresOn)],
+    ['Opened', formatDate(product.openedOn)],
     ['Use within', useWithinDays === null ? null : formatter.formatCount(useWithinDays, 'day')],
+    ['Use by', useByDate === product.expiresOn ? null : formatDate(useByDate)],
     ['Half-life', halfLifeHours === null ? null : formatHalfLife(formatter, halfLifeHours)],
   ];
 }

@@ -60,12 +60,20 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>): Rea
       </Card>
       <ProductFacts product={item.product} />
       <ListCard>
-        <ListRow
-          icon="calendar"
-          title="Add a schedule"
-          subtitle="Get reminders and see how long your stock lasts"
-          onPress={() => navigation.navigate('ScheduleForm', { productId })}
-        />
+        {item.forecast ? (
+          <ListRow
+            icon="calendar"
+            title="Schedules"
+            onPress={() => navigation.navigate('Schedules')}
+          />
+        ) : (
+          <ListRow
+            icon="calendar"
+            title="Add a schedule"
+            subtitle="Get reminders and see how long your stock lasts"
+            onPress={() => navigation.navigate('ScheduleForm', { productId })}
+          />
+        )}
       </ListCard>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
@@ -26,14 +27,14 @@ export function StockSummary({ item }: { item: InventoryItem }): ReactElement {
       <Row gap="md">
         <IconTile icon={FORM_ICONS[product.form]} tone={tone} />
         <Stack gap="none" isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {product.name}
-          </AppText>
+          <AppText variant="bodyStrong">{product.name}</AppText>
           <AppText variant="caption" color="muted">
             {describePackaging(formatter, product)}
           </AppText>
         </Stack>
-        <ValueText {...formatDoseParts(formatter, stock)} />
+        <View style={styles.quantity}>
+          <ValueText {...formatDoseParts(formatter, stock)} />
+        </View>
       </Row>
       <ProgressBar
         label={`Stock of ${product.name}`}
@@ -57,3 +58,8 @@ export function StockSummary({ item }: { item: InventoryItem }): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long quantity wraps its unit rather than squeezing the name.
+  quantity: { maxWidth: '34%' },
+});

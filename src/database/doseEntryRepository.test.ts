@@ -1,0 +1,45 @@
+import { createTestJournal } from '../../test/support/createTestJournal';
+import { seedInjection, seedProduct, VIAL } from '../../test/support/doseFixtures';
+import { seedSchedule } from '../../test/support/scheduleFixtures';
+import { findPrefillDose, findScheduleLink } from './doseEntryRepository';
+
+const NOW = { at: 0, localDate: '2027-01-11', localTime: '10:00' };
+const NEW_DOSE = { ...NOW, id: 'new', productId: VIAL.id };
+const TODAY = { scheduleId: 'schedule', scheduledFor: '2027-01-11T09:00' };
+const NO_LINK = { scheduleId: null, scheduledFor: null };
+
+let database;
+beforeEach(async () => {
+  ({ database } = await createTestJournal());
+  seedProduct(database);
+});
+
+test('before any dose, the next scheduled one is the prefill', () => {
+  seedSchedule(database, { dose: 4, startsOn: '2027-01-20' });
+  expect(findPrefillDose(database, VIAL.id, NOW).dose).toBe(4);
+});
+
+describe('the schedule link', () => {
+  beforeEach(() => seedSchedule(database));
+
+  test('of a new dose is the requested occurrence rather than the nearest', () => {
+    const tomorrow = { ...TODAY, scheduledFor: '2027-01-12T09:00' };
+    expect(findScheduleLink(database, NEW_DOSE, tomorrow)).toEqual(tomorrow);
+  });
+
+  test('is never an occurrence that another dose fulfils', () => {
+    seedInjection(database, { ...NOW, ...TODAY });
+    expect(findScheduleLink(database, NEW_DOSE, TODAY)).toEqual(NO_LINK);
+  });
+
+  test('survives an edit', () => {
+    const dose = seedInjection(database, { ...NOW, ...TODAY });
+    expect(findScheduleLink(database, { ...dose, notes: 'Stung' }, {})).toEqual(TODAY);
+  });
+
+  test('is cleared when the dose moves to another product', () => {
+    seedProduct(database, { id: 'other' });
+    const dose = seedInjection(database, { ...NOW, ...TODAY });
+    expect(findScheduleLink(database, { ...dose, productId: 'other' }, {})).toEqual(NO_LINK);
+  });
+});
