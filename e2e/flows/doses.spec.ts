@@ -10,6 +10,9 @@ import {
   startEntry,
 } from '../support/userActions';
 
+const SWIPE_STEP_COUNT = 10;
+const SWIPE_STEP_PX = 20;
+
 function getProductRow(page: Page): Locator {
   return page.getByRole('button', { name: /^BPC-157, .* left/ });
 }
@@ -18,14 +21,19 @@ function getDoseRow(page: Page): Locator {
   return page.getByRole('button', { name: /^BPC-157, .* abdomen/ });
 }
 
+/** Swipes by touch, as on a phone: a mouse drag would end in a click on the row. */
 async function deleteBySwipe(page: Page, row: Locator): Promise<void> {
   const box = await row.boundingBox();
   if (box === null) throw new Error('The row to swipe is not visible.');
   const y = box.y + box.height / 2;
-  await page.mouse.move(box.x + box.width - 20, y);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 60, y, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + box.width - (step + 1) * SWIPE_STEP_PX, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await page.getByTestId('swipe-delete').filter({ visible: true }).click();
   await pressButton(page, 'Delete');
 }

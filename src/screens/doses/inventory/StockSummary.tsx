@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
@@ -24,17 +24,18 @@ export function StockSummary({ item }: { item: InventoryItem }): ReactElement {
   const stock = toDisplayQuantity(product.quantityOnHand, product);
   return (
     <Stack gap="sm">
-      <Row gap="md">
-        <IconTile icon={FORM_ICONS[product.form]} tone={tone} />
-        <Stack gap="none" isFlexible>
-          <AppText variant="bodyStrong">{product.name}</AppText>
-          <AppText variant="caption" color="muted">
-            {describePackaging(formatter, product)}
-          </AppText>
-        </Stack>
-        <View style={styles.quantity}>
-          <ValueText {...formatDoseParts(formatter, stock)} />
-        </View>
+      {/* A long name takes the whole line, and the quantity wraps below it. */}
+      <Row justify="space-between" isWrapping>
+        <Row gap="md" style={styles.shrinkable}>
+          <IconTile icon={FORM_ICONS[product.form]} tone={tone} />
+          <Stack gap="none" style={styles.shrinkable}>
+            <AppText variant="bodyStrong">{product.name}</AppText>
+            <AppText variant="caption" color="muted">
+              {describePackaging(formatter, product)}
+            </AppText>
+          </Stack>
+        </Row>
+        <ValueText {...formatDoseParts(formatter, stock)} />
       </Row>
       <ProgressBar
         label={`Stock of ${product.name}`}
@@ -60,6 +61,5 @@ export function StockSummary({ item }: { item: InventoryItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // A long quantity wraps its unit rather than squeezing the name.
-  quantity: { maxWidth: '34%' },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
 });
