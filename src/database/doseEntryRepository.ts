@@ -5,7 +5,6 @@ import {
   type Occurrence,
   type OccurrenceKey,
 } from '../domain/schedules/occurrences';
-import { MAX_LOCAL_DATE } from '../domain/schedules/scheduleRule';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
@@ -14,7 +13,7 @@ import {
   findOccurrence,
   findOpenOccurrence,
   listDueOccurrences,
-  readScheduleRecords,
+  readFutureRecords,
 } from './occurrencesRepository';
 
 type ScheduleLink = Pick<InjectionEntry, 'scheduleId' | 'scheduledFor'>;
@@ -42,7 +41,7 @@ function findNextOccurrence(
   productId: string,
   today: LocalDate,
 ): Occurrence | null {
-  const records = readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE }, productId);
+  const records = readFutureRecords(database, today, productId);
   return listNextOccurrences(records, today, 1)[0] ?? null;
 }
 
