@@ -6,8 +6,8 @@ const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 /** A layer may import its own group and the groups after it. */
 const LAYER_GROUPS = [
   ['screens', 'navigation'],
-  ['components', 'hooks', 'stores', 'theme'],
-  ['services', 'database'],
+  ['components', 'hooks', 'stores'],
+  ['services', 'database', 'theme'],
   ['domain'],
 ];
 

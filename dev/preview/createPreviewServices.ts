@@ -35,6 +35,6 @@ export async function createPreviewServices(): Promise<Services> {
     ...(await createPreviewPhotoServices(core)),
     ...(await createPreviewSecurityServices(core)),
     ...(await createPreviewPremiumServices(core)),
-    ...(await createPreviewReportServices(core)),
+    ...createPreviewReportServices(),
   };
 }

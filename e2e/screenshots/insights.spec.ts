@@ -3,7 +3,7 @@ import { expect, test } from '../support/test';
 import { getVisibleText, openModule, openPreview, pressButton } from '../support/userActions';
 
 test('insights', async ({ page }) => {
-  await openPreview(page, { demo: 60, entitlement: 'active' });
+  await openPreview(page, { demo: 120, entitlement: 'active' });
   await openModule(page, 'Insights');
   await expect(getVisibleText(page, 'Consistent').first()).toBeVisible();
   await captureScreen(page, 'insights');

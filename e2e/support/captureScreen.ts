@@ -31,6 +31,7 @@ function measureFullHeight(page: Page): Promise<number> {
  * `full`, at the height of the content. It also checks each theme with axe.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   const sizes = {
     '320': SMALL_PHONE,
     full: { ...PHONE, height: await measureFullHeight(page) },

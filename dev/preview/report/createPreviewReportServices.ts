@@ -1,6 +1,12 @@
-import type { CoreServices } from '../../../src/services/coreServices';
 import type { ReportServices } from '../../../src/services/report/reportServices';
+import { simulateCall } from '../../standIns/conditions';
 
-export async function createPreviewReportServices(_core: CoreServices): Promise<ReportServices> {
-  return {};
+/** A page cannot write a PDF, so the preview downloads the report's HTML, ready to print. */
+export function createPreviewReportServices(): ReportServices {
+  return {
+    async printToPdf(html) {
+      await simulateCall('printToPdf');
+      return `data:text/html;charset=utf-8,${encodeURIComponent(html)}`;
+    },
+  };
 }

@@ -1,5 +1,6 @@
-import type { ChartColor, ChartDescription } from '../charts/chartDescription';
+import type { ChartColor, ChartDescription, Point } from '../charts/chartDescription';
 import { createScatterChart } from '../charts/scatterChart';
+import { getExtent } from '../charts/valueScale';
 import type { Formatter } from '../format/formatter';
 import { convertFromKg, convertFromMl } from '../units/units';
 import type { JournalInsight } from './analyzeSeries';
@@ -35,6 +36,22 @@ function getAxisUnit(series: InsightSeries, { weightUnit, volumeUnit }: Formatte
   }
 }
 
+/** A share of each axis' extent. */
+const JITTER_RATIO = 0.12;
+
+/** Spreads the points a little, since equal ratings or doses would hide one another. */
+function addJitter(points: Point[]): Point[] {
+  const [minX, maxX] = getExtent(points.map(({ x }) => x));
+  const [minY, maxY] = getExtent(points.map(({ y }) => y));
+  // The fractional parts of an irrational number's multiples cover the interval evenly.
+  const getOffset = (index: number, step: number): number =>
+    (((index * step) % 1) - 0.5) * JITTER_RATIO;
+  return points.map(({ x, y }, index) => ({
+    x: x + getOffset(index, Math.SQRT2) * (maxX - minX),
+    y: y + getOffset(index, Math.E) * (maxY - minY),
+  }));
+}
+
 /** One point per day of the insight, in the user's units. */
 export function createInsightChart(
   insight: JournalInsight,
@@ -56,11 +73,12 @@ export function createInsightChart(
   }
 
   const axes = { x: createAxis(seriesA), y: createAxis(seriesB) };
+  const points = listPairedValues(seriesA.values, seriesB.values, lagDays).map(({ x, y }) => ({
+    x: x * axes.x.factor,
+    y: y * axes.y.factor,
+  }));
   return createScatterChart({
-    points: listPairedValues(seriesA.values, seriesB.values, lagDays).map(({ x, y }) => ({
-      x: x * axes.x.factor,
-      y: y * axes.y.factor,
-    })),
+    points: hasAxes ? points : addJitter(points),
     color,
     summary: `Scatter plot of ${formatter.formatCount(n, 'day')}. ${describeInsight(insight)}.`,
     axes: hasAxes ? axes : undefined,

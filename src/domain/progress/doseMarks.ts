@@ -13,7 +13,7 @@ export interface MarkedDose extends TypedDose {
 }
 
 /** 250 mcg and 0.25 mg are the same amount. */
-function isSameAmount(first: MarkedDose, second: MarkedDose): boolean {
+export function isSameAmount(first: MarkedDose, second: MarkedDose): boolean {
   if (first.convertedDose !== null && second.convertedDose !== null) {
     return first.convertedDose === second.convertedDose;
   }

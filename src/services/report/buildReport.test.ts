@@ -1,0 +1,100 @@
+import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
+import { createTestJournal } from '../../../test/support/createTestJournal';
+import { seedInjection, seedProduct } from '../../../test/support/doseFixtures';
+import { createTestFormatter } from '../../../test/support/testLocale';
+import { parseTimestamp, seedMetrics } from '../../../test/support/trendsFixtures';
+import { saveWaterLog } from '../../database/waterRepository';
+import { DISCLAIMER } from '../../domain/disclaimer';
+import { getPaperSize } from '../../domain/report/paperSize';
+import { buildReport } from './buildReport';
+import { renderReportHtml } from './renderReportHtml';
+
+const TODAY = '2027-01-11';
+let database;
+
+beforeEach(async () => {
+  ({ database } = await createTestJournal());
+});
+
+function buildFor(modules, overrides = {}) {
+  return buildReport({
+    database,
+    modules,
+    range: { from: '2026-12-13', to: TODAY },
+    today: TODAY,
+    subjectName: '',
+    formatter: createTestFormatter(),
+    markedProductId: null,
+    ...overrides,
+  });
+}
+
+async function renderFor(modules, overrides) {
+  return renderReportHtml(await buildFor(modules, overrides), getPaperSize('GB'));
+}
+
+test('an empty section says so', async () => {
+  expect((await buildFor(['sleep'])).sections).toEqual([
+    { title: 'Sleep', blocks: [{ type: 'note', text: 'Nothing was recorded in this period.' }] },
+  ]);
+});
+
+test('the summary lists each dose change', async () => {
+  seedProduct(database);
+  seedInjection(database, { localDate: '2026-12-20', dose: 2.5 });
+  seedInjection(database, { localDate: '2026-12-27', dose: 2500, unit: 'mcg' });
+  seedInjection(database, { localDate: '2027-01-03', dose: 5 });
+  const [, productTable] = (await buildFor(['doses'])).summary;
+  expect(productTable.rows).toEqual([
+    ['BPC-157', '2.5 mg from 20 Dec 2026, then 5 mg from 3 Jan 2027', '3', '–'],
+  ]);
+});
+
+test('the weight change is in the user’s unit', async () => {
+  seedMetrics(database, 'weight', { '2026-12-12': 95, '2026-12-20': 90, '2027-01-10': 88 });
+  const formatter = createTestFormatter({ weightUnit: 'lb' });
+  const [{ figures }] = (await buildFor(['weight'], { formatter })).summary;
+  expect(figures).toEqual([
+    { label: 'Weight change', value: '−4.4 lb', detail: '198.4 lb to 194.0 lb' },
+  ]);
+});
+
+test('an average leaves out today’s partial total', async () => {
+  saveWaterLog(database, { id: 'a', ml: 2000, ...parseTimestamp('2027-01-10') });
+  saveWaterLog(database, { id: 'b', ml: 250, ...parseTimestamp(TODAY) });
+  const [{ figures }] = (await buildFor(['nutrition'])).summary;
+  expect(figures).toEqual([{ label: 'Water', value: '2,000 ml', detail: 'average of 1 day' }]);
+});
+
+test('a year is tabulated by month', async () => {
+  seedMetrics(database, 'mood', { '2026-03-01': 2, '2026-03-31': 3, '2026-04-01': 5 });
+  const { sections } = await buildFor(['ratings'], { range: { from: '2026-01-12', to: TODAY } });
+  expect(sections[0].blocks.at(-1).rows).toEqual([
+    ['Mar 2026', '2.5 / 5'],
+    ['Apr 2026', '5.0 / 5'],
+  ]);
+});
+
+test('the weight chart names no product when doses are left out', async () => {
+  seedDemoJournal(database, {
+    now: parseTimestamp(TODAY),
+    timeZone: 'Europe/Berlin',
+    dayCount: 30,
+  });
+  expect(await renderFor(['weight'])).not.toMatch(/Tirzepatide|BPC|\d mg/);
+});
+
+test('the user’s text stays text', async () => {
+  const markup = '<script>alert(1)</script>';
+  seedProduct(database, { name: markup });
+  seedInjection(database, { notes: markup });
+  seedMetrics(database, 'weight', { '2027-01-10': 88 });
+  const html = await renderFor(['doses', 'weight'], { subjectName: markup });
+  expect(html).not.toContain('<script');
+  expect(html).toContain('&#60;script&#62;alert(1)');
+});
+
+test('the disclaimer stands at the start and at the end', async () => {
+  const parts = (await renderFor(['sleep'])).split(DISCLAIMER);
+  expect(parts.map((part) => part.includes('<section'))).toEqual([false, true, false]);
+});

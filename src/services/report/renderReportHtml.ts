@@ -1,0 +1,107 @@
+import { DISCLAIMER } from '../../domain/disclaimer';
+import { PAGE_MARGIN_PT, type PaperSize } from '../../domain/report/paperSize';
+import type {
+  Block,
+  ChartBlock,
+  Column,
+  Figure,
+  Report,
+  TableBlock,
+} from '../../domain/report/reportDocument';
+import { REPORT_STYLESHEET } from '../../theme/reportStylesheet';
+import { escapeHtml } from './escapeHtml';
+import { renderChartSvg } from './renderChartSvg';
+
+const FULL_CHART_SIZE = { width: 680, height: 190, fontSize: 10 };
+const HALF_CHART_SIZE = { width: 330, height: 150, fontSize: 10 };
+
+/** iOS does not repeat a table's header on a new page, so each unbroken run of rows has its own. */
+const ROWS_PER_HEADER = 16;
+
+function renderElement(tag: string, text: string | undefined, className = ''): string {
+  return text === undefined ? '' : `<${tag} class="${className}">${escapeHtml(text)}</${tag}>`;
+}
+
+function getColumnClass(column: Column | undefined): string {
+  if (column?.isNumeric) return 'numeric';
+  return column?.isWide ? 'wide' : '';
+}
+
+function renderTable({ title, columns, rows }: TableBlock): string {
+  const classNames = columns.map(getColumnClass);
+  const renderRow = (tag: string, cells: string[]): string =>
+    `<tr>${cells.map((cell, index) => renderElement(tag, cell, classNames[index])).join('')}</tr>`;
+  const headerRow = renderRow(
+    'th',
+    columns.map(({ header }) => header),
+  );
+  const runCount = Math.ceil(rows.length / ROWS_PER_HEADER);
+  const runLength = Math.ceil(rows.length / runCount);
+  return Array.from({ length: runCount }, (_, runIndex) => {
+    const runRows = rows.slice(runIndex * runLength, (runIndex + 1) * runLength);
+    const heading = renderElement('h3', runIndex === 0 ? title : undefined);
+    const body = runRows.map((cells) => renderRow('td', cells)).join('');
+    return `<div class="block">${heading}<table><thead>${headerRow}</thead><tbody>${body}</tbody></table></div>`;
+  }).join('');
+}
+
+function renderFigure({ label, value, detail }: Figure): string {
+  const lines = [
+    renderElement('div', label, 'label'),
+    renderElement('div', value, 'value'),
+    renderElement('div', detail, 'note'),
+  ];
+  return `<div class="figure">${lines.join('')}</div>`;
+}
+
+function renderChart({ title, description, caption, isHalfWidth }: ChartBlock): string {
+  const svg = renderChartSvg(description, isHalfWidth ? HALF_CHART_SIZE : FULL_CHART_SIZE);
+  return `<div class="block ${isHalfWidth ? 'half' : ''}">${renderElement('h3', title)}${svg}${renderElement('p', caption, 'note')}</div>`;
+}
+
+function renderBlock(block: Block): string {
+  switch (block.type) {
+    case 'table':
+      return renderTable(block);
+    case 'chart':
+      return renderChart(block);
+    case 'figures':
+      return `<div class="block figures">${block.figures.map(renderFigure).join('')}</div>`;
+    case 'note':
+      return renderElement('p', block.text, 'note');
+    case 'photos':
+      return block.photos
+        .map(
+          ({ dataUri, caption }) =>
+            `<div class="block photo"><img alt="" src="${escapeHtml(dataUri)}">${renderElement('p', caption, 'note')}</div>`,
+        )
+        .join('');
+  }
+}
+
+function renderSection(title: string, blocks: Block[], className: string): string {
+  return `<section class="${className}">${renderElement('h2', title)}${blocks.map(renderBlock).join('')}</section>`;
+}
+
+/** A self-contained page. Its content security policy forbids scripts and network requests. */
+export function renderReportHtml(report: Report, { width, height }: PaperSize): string {
+  const disclaimer = renderElement('p', DISCLAIMER, 'disclaimer');
+  return `<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
+<title>Health journal report</title>
+<style>@page { size: ${width}pt ${height}pt; margin: ${PAGE_MARGIN_PT}pt; }${REPORT_STYLESHEET}</style>
+</head>
+<body>
+<h1>Health journal report</h1>
+${renderElement('p', [report.subjectName, report.periodText].filter(Boolean).join(' · '), 'period')}
+${renderElement('p', report.createdText, 'note')}
+${disclaimer}
+${renderSection('Summary', report.summary, 'summary')}
+${report.sections.map(({ title, blocks }) => renderSection(title, blocks, 'module')).join('\n')}
+${disclaimer}
+</body>
+</html>`;
+}
