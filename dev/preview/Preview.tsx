@@ -5,10 +5,12 @@ import type { Services } from '../../src/services/services';
 import { createPreviewServices } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
 import { seedPreviewJournal } from './seedPreviewJournal';
+import { suppressClicksAfterDrags } from './suppressClicksAfterDrags';
 import { applyUrlConditions, readUrlParameter } from './urlParameters';
 
 async function startPreview(): Promise<Services> {
   applyUrlConditions();
+  suppressClicksAfterDrags();
   const services = await createPreviewServices();
   const dayCount = readUrlParameter('demo');
   if (dayCount !== null) await seedPreviewJournal(services, Number(dayCount));
