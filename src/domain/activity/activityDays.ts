@@ -29,8 +29,11 @@ interface DailyActivity {
   workouts: Workout[];
 }
 
-/** One record for each day that has any reading. A missing total is null, never 0. */
-export function groupReadingsByDay(readings: ActivityReadings): DailyActivity[] {
+/**
+ * One record for each day of `range` that has any reading. A missing total is null, never 0. A
+ * sample that crosses the first midnight makes a store report part of the day before `range`.
+ */
+export function groupReadingsByDay(readings: ActivityReadings, range: DateRange): DailyActivity[] {
   const days = new Map<LocalDate, DailyActivity>();
 
   function getDay(localDate: LocalDate): DailyActivity {
@@ -44,7 +47,7 @@ export function groupReadingsByDay(readings: ActivityReadings): DailyActivity[] 
   for (const { localDate, type, minutes } of readings.workouts) {
     getDay(localDate).workouts.push({ type, minutes: Math.round(minutes) });
   }
-  return [...days.values()];
+  return [...days.values()].filter(({ localDate }) => localDate >= range.from && localDate <= range.to);
 }
 
 /** The days that a refresh reads: the last cached week and everything since, up to a year. */

@@ -65,3 +65,8 @@ export function createDailyChart(input: DailyChartInput, style: DailyChartStyle)
     },
   };
 }
+
+/** The same drawing without axes or readout, for a small card. */
+export function toBareChart({ summary, xAxis, layers }: ChartDescription): ChartDescription {
+  return { summary, xAxis, layers };
+}

@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
 import type { HealthServices } from '../../services/health/healthServices';
+import { healthConnectSource } from './healthConnectSource';
+import { healthKitSource } from './healthKitSource';
 
 export function createHealthServices(): HealthServices {
-  return {};
+  return { healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource };
 }

@@ -1,7 +1,13 @@
+import type { MetricKind } from '../../domain/progress/bodyMetric';
+
+/** The range with which a history opens. */
+type RangeParams = { dayCount?: number };
+
 export type TrendsRoutes = {
-  MetricHistory: { kind: 'weight' | 'mood' | 'energy' };
-  MetricForm: { kind: 'weight' | 'mood' | 'energy'; metricId?: string };
-  Sleep: undefined;
+  MetricHistory: RangeParams & { kind: MetricKind };
+  MetricForm: { kind: MetricKind; metricId?: string };
+  Sleep: RangeParams | undefined;
   SleepForm: { sleepLogId?: string };
-  Activity: undefined;
+  Activity: RangeParams | undefined;
+  HealthSettings: undefined;
 };
