@@ -74,7 +74,10 @@ export function createDemoSideEffects(day: DemoDay, random: Random): SideEffect[
     }));
 }
 
-export function createDemoActivityDay(day: Pick<DemoDay, 'localDate'>, random: Random): ActivityDay {
+export function createDemoActivityDay(
+  day: Pick<DemoDay, 'localDate'>,
+  random: Random,
+): ActivityDay {
   const steps = Math.max(Math.round(random.drawNormal(7800, 2200)), 900);
   const workout = {
     type: random.drawItem(['Walking', 'Cycling', 'Strength training']),

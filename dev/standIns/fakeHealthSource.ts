@@ -11,7 +11,8 @@ export function createFakeHealthSource(
   const isDenied = (): boolean => conditionsStore.getState().isPermissionDenied;
   return {
     name: 'Sample Health',
-    accessInstructions: 'In Sample Health, allow Ampoule to read steps, active energy and workouts.',
+    accessInstructions:
+      'In Sample Health, allow Ampoule to read steps, active energy and workouts.',
     historyDayCount: 30,
     async requestAccess() {
       await simulateCall('requestAccess');

@@ -47,7 +47,9 @@ export function groupReadingsByDay(readings: ActivityReadings, range: DateRange)
   for (const { localDate, type, minutes } of readings.workouts) {
     getDay(localDate).workouts.push({ type, minutes: Math.round(minutes) });
   }
-  return [...days.values()].filter(({ localDate }) => localDate >= range.from && localDate <= range.to);
+  return [...days.values()].filter(
+    ({ localDate }) => localDate >= range.from && localDate <= range.to,
+  );
 }
 
 /** The days that a refresh reads: the last cached week and everything since, up to a year. */

@@ -31,12 +31,16 @@ export function describePeriodError(period: SleepPeriod): string | null {
   return null;
 }
 
-export const sleepEntrySchema = z
-  .object({ bed: timestampSchema, wake: timestampSchema, quality: ratingSchema })
-  .superRefine((period, context) => {
+const periodSchema = z.object({ bed: timestampSchema, wake: timestampSchema });
+
+export const sleepEntrySchema = periodSchema.extend({ quality: ratingSchema }).superRefine(
+  (period, context) => {
     const message = describePeriodError(period);
     if (message !== null) context.addIssue({ code: 'custom', path: ['wake'], message });
-  });
+  },
+  // By default, a missing quality would hide this error.
+  { when: ({ value }) => periodSchema.safeParse(value).success },
+);
 
 export type SleepEntry = z.infer<typeof sleepEntrySchema>;
 

@@ -46,7 +46,10 @@ async function readDailyTotals<RecordType extends 'Steps' | 'ActiveCaloriesBurne
   });
   return days
     .filter(({ result }) => result.dataOrigins.length > 0)
-    .map(({ startTime, result }) => ({ localDate: startTime.slice(0, 10), value: getValue(result) }));
+    .map(({ startTime, result }) => ({
+      localDate: startTime.slice(0, 10),
+      value: getValue(result),
+    }));
 }
 
 async function readWorkouts(
@@ -86,7 +89,9 @@ export const healthConnectSource: HealthSource = {
   async readActivity(range, timeZone) {
     if (!(await initializeClient())) return null;
     // The user can grant any subset, and reading a type that is not granted rejects.
-    const grantedTypes = new Set((await getGrantedPermissions()).map(({ recordType }) => recordType));
+    const grantedTypes = new Set(
+      (await getGrantedPermissions()).map(({ recordType }) => recordType),
+    );
     if (grantedTypes.size === 0) return null;
 
     const { startDate, endDate } = getRangeInstants(range, timeZone);
@@ -96,9 +101,15 @@ export const healthConnectSource: HealthSource = {
       endTime: endDate.toISOString(),
     };
     const [steps, activeKcal, workouts] = await Promise.all([
-      grantedTypes.has('Steps') ? readDailyTotals('Steps', filter, (result) => result.COUNT_TOTAL) : [],
+      grantedTypes.has('Steps')
+        ? readDailyTotals('Steps', filter, (result) => result.COUNT_TOTAL)
+        : [],
       grantedTypes.has('ActiveCaloriesBurned')
-        ? readDailyTotals('ActiveCaloriesBurned', filter, (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories)
+        ? readDailyTotals(
+            'ActiveCaloriesBurned',
+            filter,
+            (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories,
+          )
         : [],
       grantedTypes.has('ExerciseSession') ? readWorkouts(filter, timeZone) : [],
     ]);

@@ -52,10 +52,16 @@ export const healthKitSource: HealthSource = {
         filter,
         unit: 'count',
       }),
-      queryStatisticsCollectionForQuantity(ACTIVE_ENERGY, ['cumulativeSum'], date.startDate, ONE_DAY, {
-        filter,
-        unit: 'kcal',
-      }),
+      queryStatisticsCollectionForQuantity(
+        ACTIVE_ENERGY,
+        ['cumulativeSum'],
+        date.startDate,
+        ONE_DAY,
+        {
+          filter,
+          unit: 'kcal',
+        },
+      ),
       queryWorkoutSamples({ filter, limit: NO_LIMIT, ascending: true }),
     ]);
     return {

@@ -21,7 +21,12 @@ interface RatingChartCardProps {
   onOpen?(): void;
 }
 
-export function RatingChartCard({ scale, series, range, onOpen }: RatingChartCardProps): ReactElement {
+export function RatingChartCard({
+  scale,
+  series,
+  range,
+  onOpen,
+}: RatingChartCardProps): ReactElement {
   const formatter = useFormatter();
   const { icon, tone } = MODULES[scale === 'sleepQuality' ? 'sleep' : scale].card;
   const mean = getMeanValue(series);
@@ -37,7 +42,9 @@ export function RatingChartCard({ scale, series, range, onOpen }: RatingChartCar
       accessory={mean !== null && <Badge label={getRatingLabel(scale, mean)} tone={tone} />}
       onPress={onOpen}
     >
-      {mean !== null && <ValueText value={formatter.formatNumber(mean, 1, 1)} suffix="/ 5 average" />}
+      {mean !== null && (
+        <ValueText value={formatter.formatNumber(mean, 1, 1)} suffix="/ 5 average" />
+      )}
       <Chart description={chart} height={onOpen ? 110 : 150} />
     </ModuleCard>
   );

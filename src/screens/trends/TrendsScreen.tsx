@@ -54,7 +54,11 @@ export function TrendsScreen(): ReactElement {
       actions={
         <>
           <IconButton icon="images-outline" label="Photos" onPress={() => navigate('Photos')} />
-          <IconButton icon="flask-outline" label="Bloodwork" onPress={() => navigate('Bloodwork')} />
+          <IconButton
+            icon="flask-outline"
+            label="Bloodwork"
+            onPress={() => navigate('Bloodwork')}
+          />
         </>
       }
     >
@@ -66,7 +70,11 @@ export function TrendsScreen(): ReactElement {
       {sleep.latestDate ? (
         <SleepChartCard trend={sleep} range={range} onOpen={openSleep} />
       ) : (
-        <FirstEntryCard module={MODULES.sleep} onOpen={openSleep} onAdd={() => navigate('SleepForm', {})} />
+        <FirstEntryCard
+          module={MODULES.sleep}
+          onOpen={openSleep}
+          onAdd={() => navigate('SleepForm', {})}
+        />
       )}
       {RATING_KINDS.map((kind) =>
         ratings[kind].latest ? (

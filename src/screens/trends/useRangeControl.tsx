@@ -25,7 +25,12 @@ export function useRangeControl(initialDayCount = DEFAULT_DAY_COUNT): RangeContr
     dayCount,
     range: useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]),
     control: (
-      <SegmentedControl label="Period" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+      <SegmentedControl
+        label="Period"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
     ),
   };
 }

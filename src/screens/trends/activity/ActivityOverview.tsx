@@ -3,7 +3,10 @@ import { Chart } from '../../../components/charts/Chart';
 import { ModuleCard } from '../../../components/ModuleCard';
 import { ValueText } from '../../../components/ValueText';
 import { getActivitySeries, listWorkouts } from '../../../database/activityRepository';
-import { averageCompleteDays, createActiveKcalChart } from '../../../domain/activity/activityCharts';
+import {
+  averageCompleteDays,
+  createActiveKcalChart,
+} from '../../../domain/activity/activityCharts';
 import type { DateRange } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';

@@ -67,7 +67,15 @@ export function ActivityScreen({ navigation, route }: RouteProps<'Activity'>): R
     const { icon, tone } = STEPS_CARD;
     if (!isConnected) {
       const message = `Connect ${name} to see your steps, active energy and workouts beside your journal.`;
-      return <EmptyState icon={icon} tone={tone} title="Not connected" message={message} action={settingsAction} />;
+      return (
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          title="Not connected"
+          message={message}
+          action={settingsAction}
+        />
+      );
     }
     if (status === 'syncing') return <LoadingState message={`Reading from ${name}…`} />;
     const message = `Your days appear here once ${name} shares them.`;
@@ -83,7 +91,11 @@ export function ActivityScreen({ navigation, route }: RouteProps<'Activity'>): R
       {isConnected ? (
         <HealthNotice />
       ) : (
-        <Notice tone="warning" message="Not connected. These days were read earlier." action={settingsAction} />
+        <Notice
+          tone="warning"
+          message="Not connected. These days were read earlier."
+          action={settingsAction}
+        />
       )}
       <ActivityOverview range={range} />
     </>
@@ -94,7 +106,12 @@ export function ActivityScreen({ navigation, route }: RouteProps<'Activity'>): R
       toolbar={hasRecords && control}
       actions={
         isConnected && (
-          <IconButton icon="refresh" label="Refresh activity" isDisabled={status === 'syncing'} onPress={refresh} />
+          <IconButton
+            icon="refresh"
+            label="Refresh activity"
+            isDisabled={status === 'syncing'}
+            onPress={refresh}
+          />
         )
       }
     >

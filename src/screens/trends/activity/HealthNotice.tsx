@@ -17,12 +17,26 @@ export function HealthNotice(): ReactElement | null {
   };
   switch (status) {
     case 'denied':
-      return <Notice tone="warning" message={`Access is off. ${accessInstructions} Then connect again.`} action={openAction} />;
+      return (
+        <Notice
+          tone="warning"
+          message={`Access is off. ${accessInstructions} Then connect again.`}
+          action={openAction}
+        />
+      );
     case 'empty':
-      return <Notice message={`${name} shared no recent activity. ${accessInstructions}`} action={openAction} />;
+      return (
+        <Notice
+          message={`${name} shared no recent activity. ${accessInstructions}`}
+          action={openAction}
+        />
+      );
     case 'unavailable':
       return (
-        <Notice tone="warning" message={`${name} is not available on this device, or needs to be installed or updated.`} />
+        <Notice
+          tone="warning"
+          message={`${name} is not available on this device, or needs to be installed or updated.`}
+        />
       );
     case 'failed':
       return (

@@ -6,7 +6,8 @@ import { useServices } from '../../../hooks/useServices';
 import { useSettingsStore } from '../../../hooks/useSettings';
 import { createHealthStore, type HealthStore } from '../../../stores/healthStore';
 
-const [HealthStoreContext, useHealthStore] = createRequiredContext<HealthStore>('HealthStoreContext');
+const [HealthStoreContext, useHealthStore] =
+  createRequiredContext<HealthStore>('HealthStoreContext');
 export { useHealthStore };
 
 /** Refreshes the cached activity at launch and on each foreground. */

@@ -27,16 +27,32 @@ export function HealthSettingsCard(): ReactElement {
         <AppText variant="label" color="muted" role="heading">
           Activity
         </AppText>
-        <ListRow icon="footsteps" tone="success" title={name} subtitle={isConnected ? 'Connected' : 'Not connected'} />
+        <ListRow
+          icon="footsteps"
+          tone="success"
+          title={name}
+          subtitle={isConnected ? 'Connected' : 'Not connected'}
+        />
         <AppText variant="caption" color="muted">
           Ampoule only reads steps, active energy and workouts. They stay on this phone.
         </AppText>
       </Stack>
       <HealthNotice />
       {isConnected ? (
-        <Button label="Disconnect" accessibilityLabel={`Disconnect ${name}`} variant="outlined" isCompact onPress={disconnect} />
+        <Button
+          label="Disconnect"
+          accessibilityLabel={`Disconnect ${name}`}
+          variant="outlined"
+          isCompact
+          onPress={disconnect}
+        />
       ) : (
-        <Button label={`Connect ${name}`} isCompact isBusy={status === 'syncing'} onPress={connect} />
+        <Button
+          label={`Connect ${name}`}
+          isCompact
+          isBusy={status === 'syncing'}
+          onPress={connect}
+        />
       )}
       {hasActivity && !isConnected && (
         <Button

@@ -16,7 +16,11 @@ export function NoStepsCard({ onOpen }: { onOpen(): void }): ReactElement {
   const connectedMessage = isSyncing ? 'Reading your steps…' : 'No recent steps';
   const action = isConnected
     ? { label: 'Details', accessibilityLabel: 'Activity details', onPress: onOpen }
-    : { label: 'Connect', accessibilityLabel: 'Connect in Settings', onPress: () => navigate('HealthSettings') };
+    : {
+        label: 'Connect',
+        accessibilityLabel: 'Connect in Settings',
+        onPress: () => navigate('HealthSettings'),
+      };
   return (
     <ModuleCard {...STEPS_CARD} onPress={onOpen}>
       <AppText variant="caption" color="muted">

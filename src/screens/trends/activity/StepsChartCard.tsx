@@ -18,7 +18,10 @@ interface StepsChartCardProps {
 export function StepsChartCard({ series, range, onOpen }: StepsChartCardProps): ReactElement {
   const formatter = useFormatter();
   const mean = averageCompleteDays(series, range.to);
-  const chart = useMemo(() => createStepsChart({ series, range, formatter }), [series, range, formatter]);
+  const chart = useMemo(
+    () => createStepsChart({ series, range, formatter }),
+    [series, range, formatter],
+  );
   return (
     <ModuleCard {...STEPS_CARD} onPress={onOpen}>
       {mean !== null && <ValueText value={formatter.formatNumber(mean)} suffix="a day" />}

@@ -32,7 +32,10 @@ export function StepsHomeCard(): ReactElement {
   return (
     <ModuleCard {...STEPS_CARD} onPress={openActivity}>
       <ValueText value={formatter.formatNumber(latestSteps.y)} />
-      <Chart description={toBareChart(createStepsChart({ series, range, formatter }))} height={36} />
+      <Chart
+        description={toBareChart(createStepsChart({ series, range, formatter }))}
+        height={36}
+      />
       <HomeCardFooter
         title={activeKcal === null ? 'Steps' : `${formatter.formatNumber(activeKcal)} active kcal`}
         caption={formatter.formatDay(localDate, today)}

@@ -23,7 +23,10 @@ function RatingOverview({ kind, range }: { kind: RatingKind; range: DateRange })
   return <RatingChartCard scale={kind} series={series} range={range} />;
 }
 
-export function MetricHistoryScreen({ navigation, route }: RouteProps<'MetricHistory'>): ReactElement {
+export function MetricHistoryScreen({
+  navigation,
+  route,
+}: RouteProps<'MetricHistory'>): ReactElement {
   const { kind, dayCount } = route.params;
   const { formatNumber, formatTime, formatWeight, weightUnit } = useFormatter();
   const { range, control } = useRangeControl(dayCount);
@@ -58,7 +61,13 @@ export function MetricHistoryScreen({ navigation, route }: RouteProps<'MetricHis
       module={MODULES[kind]}
       history={history}
       rangeControl={control}
-      overview={kind === 'weight' ? <WeightOverview range={range} /> : <RatingOverview kind={kind} range={range} />}
+      overview={
+        kind === 'weight' ? (
+          <WeightOverview range={range} />
+        ) : (
+          <RatingOverview kind={kind} range={range} />
+        )
+      }
       renderRow={renderRow}
       onAdd={() => navigation.navigate('MetricForm', { kind })}
     />

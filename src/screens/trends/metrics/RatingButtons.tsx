@@ -22,7 +22,11 @@ interface RatingButtonsProps {
   onPress(rating: number): void;
 }
 
-export function RatingButtons({ kind, highlightedRating, onPress }: RatingButtonsProps): ReactElement {
+export function RatingButtons({
+  kind,
+  highlightedRating,
+  onPress,
+}: RatingButtonsProps): ReactElement {
   const theme = useTheme();
   const { color } = RATING_SCALES[kind];
   const { tint, border, onTint } = theme.getToneColors(color);
@@ -37,8 +41,16 @@ export function RatingButtons({ kind, highlightedRating, onPress }: RatingButton
         onPress={() => onPress(rating)}
         style={styles.button}
       >
-        <View style={[styles.face, { backgroundColor, borderColor: isHighlighted ? backgroundColor : border }]}>
-          <AppText variant="value" style={{ color: isHighlighted ? theme.colors.onAccent : onTint }}>
+        <View
+          style={[
+            styles.face,
+            { backgroundColor, borderColor: isHighlighted ? backgroundColor : border },
+          ]}
+        >
+          <AppText
+            variant="value"
+            style={{ color: isHighlighted ? theme.colors.onAccent : onTint }}
+          >
             {rating}
           </AppText>
         </View>
@@ -50,7 +62,11 @@ export function RatingButtons({ kind, highlightedRating, onPress }: RatingButton
   return (
     <Row gap="none" justify="center" isWrapping style={styles.buttons}>
       {RATING_GROUPS.map((ratings) => (
-        <Row key={ratings[0]} gap="none" style={{ flexGrow: ratings.length, flexBasis: ratings.length * MIN_TOUCH_SIZE }}>
+        <Row
+          key={ratings[0]}
+          gap="none"
+          style={{ flexGrow: ratings.length, flexBasis: ratings.length * MIN_TOUCH_SIZE }}
+        >
           {ratings.map(renderButton)}
         </Row>
       ))}

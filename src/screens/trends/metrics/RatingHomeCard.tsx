@@ -30,7 +30,13 @@ function RatingHomeCard({ kind }: { kind: RatingKind }): ReactElement {
   const module = MODULES[kind];
   const openHistory = (): void => navigate('MetricHistory', { kind });
   if (!latest) {
-    return <FirstEntryCard module={module} onOpen={openHistory} onAdd={() => navigate('MetricForm', { kind })} />;
+    return (
+      <FirstEntryCard
+        module={module}
+        onOpen={openHistory}
+        onAdd={() => navigate('MetricForm', { kind })}
+      />
+    );
   }
 
   function logRating(value: number): void {
@@ -53,7 +59,11 @@ function RatingHomeCard({ kind }: { kind: RatingKind }): ReactElement {
           {isToday ? `Today, ${formatTime(latest.localTime)}` : formatDay(latest.localDate, today)}
         </AppText>
       </Stack>
-      <RatingButtons kind={kind} highlightedRating={isToday ? latest.value : null} onPress={logRating} />
+      <RatingButtons
+        kind={kind}
+        highlightedRating={isToday ? latest.value : null}
+        onPress={logRating}
+      />
     </ModuleCard>
   );
 }

@@ -26,14 +26,23 @@ function getChangeIcon(changeKg: number): IconName | undefined {
   return changeKg < 0 ? 'trending-down' : 'trending-up';
 }
 
-export function WeightChartCard({ trend, range, onOpen, children }: WeightChartCardProps): ReactElement {
+export function WeightChartCard({
+  trend,
+  range,
+  onOpen,
+  children,
+}: WeightChartCardProps): ReactElement {
   const formatter = useFormatter();
   const { formatNumber, formatWeight, weightUnit } = formatter;
   const { latest, targetKg, product } = trend;
-  const chart = useMemo(() => createWeightChart({ ...trend, range, formatter }), [trend, range, formatter]);
+  const chart = useMemo(
+    () => createWeightChart({ ...trend, range, formatter }),
+    [trend, range, formatter],
+  );
   const visibleSeries = clipSeries(trend.series, range);
   const changeKg = computeChange(visibleSeries);
-  const target = targetKg === null ? '' : ` · target ${formatNumber(convertFromKg(targetKg, weightUnit), 1)}`;
+  const target =
+    targetKg === null ? '' : ` · target ${formatNumber(convertFromKg(targetKg, weightUnit), 1)}`;
   const hasDoseTicks = chart.layers.some(({ type }) => type === 'events');
   return (
     <ModuleCard
@@ -46,7 +55,11 @@ export function WeightChartCard({ trend, range, onOpen, children }: WeightChartC
       onPress={onOpen}
     >
       {latest && (
-        <ValueText variant="valueHero" value={formatWeight(latest.value)} suffix={`${weightUnit}${target}`} />
+        <ValueText
+          variant="valueHero"
+          value={formatWeight(latest.value)}
+          suffix={`${weightUnit}${target}`}
+        />
       )}
       <Chart description={chart} height={visibleSeries.length > 0 ? 210 : 110} />
       {visibleSeries.length > 0 && (

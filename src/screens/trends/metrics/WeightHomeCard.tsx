@@ -24,10 +24,15 @@ export function WeightHomeCard(): ReactElement {
   const { navigate } = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
-  const { latest, series } = useJournalQuery(getMetricTrend, 'weight', getTrailingRange(today, DAY_COUNT));
+  const { latest, series } = useJournalQuery(
+    getMetricTrend,
+    'weight',
+    getTrailingRange(today, DAY_COUNT),
+  );
   const openHistory = (): void => navigate('MetricHistory', { kind: 'weight' });
   const openForm = (): void => navigate('MetricForm', { kind: 'weight' });
-  if (!latest) return <FirstEntryCard module={MODULES.weight} onOpen={openHistory} onAdd={openForm} />;
+  if (!latest)
+    return <FirstEntryCard module={MODULES.weight} onOpen={openHistory} onAdd={openForm} />;
 
   const changeKg = computeChange(series);
   const footer =

@@ -36,7 +36,8 @@ export function WeightOverview({ range }: { range: DateRange }): ReactElement {
   if (first && latest) {
     statistics.push({
       label: `Since ${formatter.formatDate(first.localDate, 'medium')}`,
-      value: first.id === latest.id ? null : formatWeightChange(formatter, latest.value - first.value),
+      value:
+        first.id === latest.id ? null : formatWeightChange(formatter, latest.value - first.value),
     });
   }
   if (latest && targetKg !== null) {

@@ -36,7 +36,9 @@ export function SleepChartCard({ trend, range, onOpen }: SleepChartCardProps): R
       }
       onPress={onOpen}
     >
-      {meanMinutes !== null && <ValueText value={formatter.formatDuration(meanMinutes)} suffix="average" />}
+      {meanMinutes !== null && (
+        <ValueText value={formatter.formatDuration(meanMinutes)} suffix="average" />
+      )}
       <Chart description={chart} height={onOpen ? 110 : 170} />
     </ModuleCard>
   );

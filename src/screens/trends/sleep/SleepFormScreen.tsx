@@ -53,7 +53,9 @@ export function SleepFormScreen({ route }: RouteProps<'SleepForm'>): ReactElemen
     return { ...suggestNight(usualTimes, now, clock.getTimeZone()), quality: null };
   });
   const form = useRecordForm(
-    createSleepFormSchema(clock.getTime, (period) => hasOverlappingSleep(journal.database, period, id)),
+    createSleepFormSchema(clock.getTime, (period) =>
+      hasOverlappingSleep(journal.database, period, id),
+    ),
     initialValues,
   );
   useAutomaticBedDate(form);

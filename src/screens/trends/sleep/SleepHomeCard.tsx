@@ -32,8 +32,14 @@ export function SleepHomeCard(): ReactElement {
   return (
     <ModuleCard {...MODULES.sleep.card} onPress={openHistory}>
       <ValueText value={formatter.formatDuration(duration.y)} />
-      <Chart description={toBareChart(createSleepChart({ series: durations, range, formatter }))} height={36} />
-      <HomeCardFooter title={getRatingLabel('sleepQuality', quality.y)} caption={formatter.formatDay(range.to, today)}>
+      <Chart
+        description={toBareChart(createSleepChart({ series: durations, range, formatter }))}
+        height={36}
+      />
+      <HomeCardFooter
+        title={getRatingLabel('sleepQuality', quality.y)}
+        caption={formatter.formatDay(range.to, today)}
+      >
         <IconButton icon="add" label="Log sleep" tone="sleep" onPress={openForm} />
       </HomeCardFooter>
     </ModuleCard>

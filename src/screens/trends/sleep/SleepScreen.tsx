@@ -47,7 +47,13 @@ export function SleepScreen({ navigation, route }: RouteProps<'Sleep'>): ReactEl
   const history = usePagedQuery(listSleepLogs);
   const getDeletion = useSleepDeletion();
 
-  function renderRow({ id, bedLocalTime, localTime, durationMin, quality }: SleepLog): ReactElement {
+  function renderRow({
+    id,
+    bedLocalTime,
+    localTime,
+    durationMin,
+    quality,
+  }: SleepLog): ReactElement {
     const duration = formatDuration(durationMin);
     return (
       <SwipeRow deletion={getDeletion(id)}>

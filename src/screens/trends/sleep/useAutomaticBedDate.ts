@@ -8,7 +8,9 @@ import { useServices } from '../../../hooks/useServices';
  * Keeps the bedtime within the day before the wake time, so that a bedtime after midnight, a nap
  * or a backdated night needs no second date. It stops once the user picks the bedtime's date.
  */
-export function useAutomaticBedDate(form: UseFormReturn<SleepFormValues, unknown, SleepEntry>): void {
+export function useAutomaticBedDate(
+  form: UseFormReturn<SleepFormValues, unknown, SleepEntry>,
+): void {
   const { clock } = useServices();
   useEffect(() => {
     let automaticDate: string | null = form.getValues('bed').localDate;
