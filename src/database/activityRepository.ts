@@ -5,7 +5,7 @@ import type { DateRange } from '../domain/time/localDate';
 import type { Database } from './database';
 import { isInRange } from './records';
 import { activityDays, type ActivityDay } from './schema/activity';
-import { selectDailySeries } from './selectDailySeries';
+import { defineDailySeries } from './selectDailySeries';
 
 /** Replaces the cached days. A null total, as after a revoked permission, keeps the cached one. */
 export function saveActivityDays(database: Database, days: ActivityDay[]): void {
@@ -42,13 +42,17 @@ export function findLatestActivityDay(database: Database): ActivityDay | null {
   return listActivityDays(database, 1)[0] ?? null;
 }
 
+const SERIES_QUERIES = {
+  steps: defineDailySeries(activityDays, sql`${activityDays.steps}`),
+  activeKcal: defineDailySeries(activityDays, sql`${activityDays.activeKcal}`),
+};
+
 export function getActivitySeries(
   database: Database,
-  measure: 'steps' | 'activeKcal',
+  measure: keyof typeof SERIES_QUERIES,
   range: DateRange,
 ): DailySeries {
-  const value = sql`${activityDays[measure]}`;
-  return selectDailySeries(database, activityDays, value, isInRange(activityDays, range));
+  return SERIES_QUERIES[measure](database, range);
 }
 
 export function listWorkouts(database: Database, range: DateRange): Workout[] {

@@ -1,11 +1,12 @@
-import { and, avg, eq } from 'drizzle-orm';
+import { avg, eq, sql } from 'drizzle-orm';
 import type { DailySeries } from '../domain/charts/dailySeries';
 import type { MetricKind } from '../domain/progress/bodyMetric';
 import type { DateRange } from '../domain/time/localDate';
 import type { Database } from './database';
-import { deleteRecord, findRecord, isInRange, orderNewestFirst, upsertRecord } from './records';
+import { prepareOnce } from './prepareOnce';
+import { deleteRecord, findRecord, orderNewestFirst, upsertRecord } from './records';
 import { bodyMetrics, type BodyMetric } from './schema/progress';
-import { selectDailySeries } from './selectDailySeries';
+import { defineDailySeries } from './selectDailySeries';
 
 export function findBodyMetric(database: Database, id: string): BodyMetric | null {
   return findRecord(database, bodyMetrics, id);
@@ -19,15 +20,19 @@ export function deleteBodyMetric(database: Database, id: string): void {
   deleteRecord(database, bodyMetrics, id);
 }
 
-/** Newest first. */
-export function listBodyMetrics(database: Database, limit: number, kind: MetricKind): BodyMetric[] {
-  return database
+const getHistoryQuery = prepareOnce((database) =>
+  database
     .select()
     .from(bodyMetrics)
-    .where(eq(bodyMetrics.kind, kind))
+    .where(eq(bodyMetrics.kind, sql.placeholder('kind')))
     .orderBy(...orderNewestFirst(bodyMetrics))
-    .limit(limit)
-    .all();
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+/** Newest first. */
+export function listBodyMetrics(database: Database, limit: number, kind: MetricKind): BodyMetric[] {
+  return getHistoryQuery(database).all({ kind, limit });
 }
 
 export function findLatestBodyMetric(database: Database, kind: MetricKind): BodyMetric | null {
@@ -46,12 +51,18 @@ export function findFirstBodyMetric(database: Database, kind: MetricKind): BodyM
   );
 }
 
+const DAILY_MEAN = avg(bodyMetrics.value);
+const SERIES_QUERIES = {
+  weight: defineDailySeries(bodyMetrics, DAILY_MEAN, eq(bodyMetrics.kind, 'weight')),
+  mood: defineDailySeries(bodyMetrics, DAILY_MEAN, eq(bodyMetrics.kind, 'mood')),
+  energy: defineDailySeries(bodyMetrics, DAILY_MEAN, eq(bodyMetrics.kind, 'energy')),
+};
+
 /** The mean of each day's entries: kilograms for weight, otherwise a rating. */
 export function getMetricSeries(
   database: Database,
   kind: MetricKind,
   range: DateRange,
 ): DailySeries {
-  const condition = and(eq(bodyMetrics.kind, kind), isInRange(bodyMetrics, range));
-  return selectDailySeries(database, bodyMetrics, avg(bodyMetrics.value), condition);
+  return SERIES_QUERIES[kind](database, range);
 }

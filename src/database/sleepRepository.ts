@@ -1,12 +1,12 @@
 import { and, gt, lt, max, ne, sql, sum } from 'drizzle-orm';
-import type { DailySeries } from '../domain/charts/dailySeries';
 import { toSleepColumns, type SleepEntry, type SleepPeriod } from '../domain/sleep/sleepLog';
 import { averageSleepTimes, type SleepTimes } from '../domain/sleep/sleepTimes';
 import { addDays, type DateRange } from '../domain/time/localDate';
 import type { Database } from './database';
+import { prepareOnce } from './prepareOnce';
 import { deleteRecord, findRecord, isInRange, orderNewestFirst, upsertRecord } from './records';
 import { sleepLogs, type SleepLog } from './schema/progress';
-import { selectDailySeries } from './selectDailySeries';
+import { defineDailySeries } from './selectDailySeries';
 
 export function findSleepLog(database: Database, id: string): SleepLog | null {
   return findRecord(database, sleepLogs, id);
@@ -20,14 +20,18 @@ export function deleteSleepLog(database: Database, id: string): void {
   deleteRecord(database, sleepLogs, id);
 }
 
-/** Newest first. */
-export function listSleepLogs(database: Database, limit: number): SleepLog[] {
-  return database
+const getHistoryQuery = prepareOnce((database) =>
+  database
     .select()
     .from(sleepLogs)
     .orderBy(...orderNewestFirst(sleepLogs))
-    .limit(limit)
-    .all();
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+/** Newest first. */
+export function listSleepLogs(database: Database, limit: number): SleepLog[] {
+  return getHistoryQuery(database).all({ limit });
 }
 
 /** Whether a sleep other than `ignoredId` shares time with `period`. */
@@ -48,17 +52,13 @@ export function hasOverlappingSleep(
 }
 
 /** The minutes slept on each wake date, naps included. */
-export function getSleepDurationSeries(database: Database, range: DateRange): DailySeries {
-  const minutes = sum(sleepLogs.durationMin);
-  return selectDailySeries(database, sleepLogs, minutes, isInRange(sleepLogs, range));
-}
+export const getSleepDurationSeries = defineDailySeries(sleepLogs, sum(sleepLogs.durationMin));
 
 /** Weighted by duration, so that a nap counts for less than the night. */
-export function getSleepQualitySeries(database: Database, range: DateRange): DailySeries {
-  const { quality, durationMin } = sleepLogs;
-  const meanQuality = sql`total(${quality} * ${durationMin}) / sum(${durationMin})`;
-  return selectDailySeries(database, sleepLogs, meanQuality, isInRange(sleepLogs, range));
-}
+export const getSleepQualitySeries = defineDailySeries(
+  sleepLogs,
+  sql`total(${sleepLogs.quality} * ${sleepLogs.durationMin}) / sum(${sleepLogs.durationMin})`,
+);
 
 /** The mean bedtime and wake time of each day's longest sleep. */
 export function getUsualSleepTimes(database: Database, range: DateRange): SleepTimes | null {

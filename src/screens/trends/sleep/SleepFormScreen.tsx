@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -32,8 +31,8 @@ import { useServices } from '../../../hooks/useServices';
 import { useTimestampReader } from '../../../hooks/useTime';
 import type { RouteProps } from '../../../navigation/routes';
 import { MODULES } from '../modules';
-import { useAutomaticBedDate } from './useAutomaticBedDate';
 import { useSleepDeletion } from './useSleepDeletion';
+import { useSleepPeriod } from './useSleepPeriod';
 
 const USUAL_TIMES_DAY_COUNT = 14;
 
@@ -53,19 +52,13 @@ export function SleepFormScreen({ route }: RouteProps<'SleepForm'>): ReactElemen
     return { ...suggestNight(usualTimes, now, clock.getTimeZone()), quality: null };
   });
   const form = useRecordForm(
-    createSleepFormSchema(clock.getTime, (period) =>
-      hasOverlappingSleep(journal.database, period, id),
+    createSleepFormSchema(clock.getTime, (entry) =>
+      hasOverlappingSleep(journal.database, entry, id),
     ),
     initialValues,
   );
-  useAutomaticBedDate(form);
-
-  const [bed, wake] = useWatch({ control: form.control, name: ['bed', 'wake'] });
-  const isPeriodValid = describePeriodError({ bed, wake }) === null;
-  // The period's error shows under the wake time, and a change of bedtime can also resolve it.
-  useEffect(() => {
-    if (form.getFieldState('wake').invalid) void form.trigger('wake');
-  }, [form, bed.at]);
+  const period = useSleepPeriod(form);
+  const isPeriodValid = describePeriodError(period) === null;
 
   return (
     <FormScreen
@@ -80,7 +73,7 @@ export function SleepFormScreen({ route }: RouteProps<'SleepForm'>): ReactElemen
     >
       <ModuleCard {...MODULES.sleep.card} label="Duration">
         <AppText variant="valueHero" color={isPeriodValid ? 'text' : 'muted'} aria-live="polite">
-          {isPeriodValid ? formatDuration(computeDurationMin({ bed, wake })) : '–'}
+          {isPeriodValid ? formatDuration(computeDurationMin(period)) : '–'}
         </AppText>
         <TimestampField control={form.control} name="bed" label="Bedtime" />
         <TimestampField control={form.control} name="wake" label="Wake" />
