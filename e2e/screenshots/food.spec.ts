@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { chooseMealPhoto } from '../support/mealPhotos';
 import { test } from '../support/test';
 import { fillField, openPreview, pressButton, pressOption, pressTab } from '../support/userActions';
 
@@ -54,4 +55,15 @@ test('Home cards', async ({ page }) => {
   await openPreview(page, { demo: 120 });
   await pressButton(page, 'Add 250 ml of water');
   await captureScreen(page, 'home-water-added');
+});
+
+test('a scanned meal', async ({ page }) => {
+  await openPreview(page, { demo: 0, entitlement: 'active' });
+  await pressTab(page, 'Food');
+  await pressButton(page, 'Scan meal');
+  await chooseMealPhoto(page, 'meal');
+  await pressButton(page, 'Allow and continue');
+  await pressButton(page, /^Save/);
+  await pressButton(page, /^Grilled chicken.*\d\d:\d\d/);
+  await captureScreen(page, 'meal-scanned');
 });
