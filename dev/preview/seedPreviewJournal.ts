@@ -1,5 +1,6 @@
 import { hasGoals } from '../../src/database/goalsRepository';
 import type { Services } from '../../src/services/services';
+import { saveSettings } from '../../src/services/settingsStorage';
 import { openSession } from '../../src/services/startup/openSession';
 import { readTimestamp } from '../../src/stores/timeStore';
 import { seedDemoJournal } from '../demo/seedDemoJournal';
@@ -7,7 +8,7 @@ import { seedPreviewPhotos } from './photos/seedPreviewPhotos';
 
 /** Fills a journal that has not been onboarded with `dayCount` days of demo records. */
 export async function seedPreviewJournal(services: Services, dayCount: number): Promise<void> {
-  const { journal } = await openSession(services);
+  const { journal, settings } = await openSession(services);
   if (!hasGoals(journal.database)) {
     const { clock } = services;
     journal.write((database) =>
@@ -18,6 +19,10 @@ export async function seedPreviewJournal(services: Services, dayCount: number): 
       }),
     );
     await seedPreviewPhotos(services, journal, dayCount);
+    if (dayCount > 0) {
+      const demoSettings = { healthConnected: true, disclaimerAcceptedAt: clock.getTime() };
+      await saveSettings(services.plainStorage, { ...settings, ...demoSettings });
+    }
   }
   journal.connection.close();
 }

@@ -1,5 +1,6 @@
 import { createLabResult } from '../../../test/support/labFixtures';
 import { createTestFormatter } from '../../../test/support/testLocale';
+import { layoutChart } from '../charts/layoutChart';
 import { createMarkerChart } from './markerChart';
 import { groupIntoSeries } from './markerSeries';
 
@@ -41,6 +42,12 @@ test('each point is flagged against its own range', () => {
 test('the band is the newest range that exists', () => {
   const chart = createChart([{ refLow: null, refHigh: null }, { refLow: null, refHigh: 6 }, {}]);
   expect(findBand(chart)).toMatchObject({ low: null, high: 6, label: 'Reference up to 6' });
+});
+
+test('a one-sided band stays visible when every result is outside it', () => {
+  const chart = createChart([{ value: 10, refLow: null, refHigh: 5 }]);
+  const { plot } = layoutChart(chart, { width: 320, height: 230 });
+  expect(plot.bottom - plot.scaleY(5)).toBeGreaterThan(20);
 });
 
 test('a series without a range has no band', () => {

@@ -1,11 +1,12 @@
-import type { ChartDescription, Layer, Point, PointsLayer } from '../charts/chartDescription';
+import type { BandLayer, ChartDescription, Point, PointsLayer } from '../charts/chartDescription';
 import { createDateAxis } from '../charts/xAxes';
 import type { Formatter } from '../format/formatter';
 import { toDayNumber } from '../time/localDate';
 import { getLabFlag, isFlagged, LAB_FLAG_LABELS, type LabFlag } from './labFlag';
-import { MAX_FRACTION_DIGITS, type LabResult } from './labResult';
+import { MAX_FRACTION_DIGITS, type LabResult, type ReferenceRange } from './labResult';
 import { formatLabResult, formatReferenceRange } from './labValueText';
 import type { MarkerSeries } from './markerSeries';
+import { listScaleValues } from './rangeGauge';
 
 /** High and low differ from the rest by shape, so color is never the only signal. */
 const POINT_STYLES: ({ flag: LabFlag } & Pick<PointsLayer, 'color' | 'symbol'>)[] = [
@@ -20,12 +21,9 @@ function toPoint({ localDate, value }: LabResult): Point {
   return { x: toDayNumber(localDate), y: value };
 }
 
-/** The band is the newest range that the series has. */
-function createBandLayers({ results }: MarkerSeries, formatter: Formatter): Layer[] {
-  const result = results.find((candidate) => getLabFlag(candidate) !== 'noRange');
-  if (!result) return [];
-  const label = `Reference ${formatReferenceRange(formatter, result)}`;
-  return [{ type: 'band', low: result.refLow, high: result.refHigh, color: 'success', label }];
+function createBandLayer(range: ReferenceRange, formatter: Formatter): BandLayer {
+  const label = `Reference ${formatReferenceRange(formatter, range)}`;
+  return { type: 'band', low: range.refLow, high: range.refHigh, color: 'success', label };
 }
 
 function summarizeSeries(series: MarkerSeries, formatter: Formatter): string {
@@ -38,7 +36,7 @@ function summarizeSeries(series: MarkerSeries, formatter: Formatter): string {
   );
 }
 
-/** A marker over time. Each point is flagged against its own range. */
+/** A marker over time. The band is its newest range; each point is flagged against its own. */
 export function createMarkerChart(series: MarkerSeries, formatter: Formatter): ChartDescription {
   const { latest, fractionDigits } = series;
   const results = [...series.results].reverse();
@@ -48,15 +46,17 @@ export function createMarkerChart(series: MarkerSeries, formatter: Formatter): C
     ...style,
     points: results.filter((result) => getLabFlag(result) === flag).map(toPoint),
   }));
-  const range = { from: (results[0] ?? latest).localDate, to: latest.localDate };
+  const bandRange = series.results.find((result) => getLabFlag(result) !== 'noRange');
+  const dateRange = { from: (results[0] ?? latest).localDate, to: latest.localDate };
   return {
     summary: summarizeSeries(series, formatter),
-    xAxis: createDateAxis(range, formatter),
+    xAxis: createDateAxis(dateRange, formatter),
     yAxis: {
       formatTick: (value) => formatter.formatNumber(value, MAX_FRACTION_DIGITS, fractionDigits),
+      includedValues: bandRange && listScaleValues(bandRange),
     },
     layers: [
-      ...createBandLayers(series, formatter),
+      ...(bandRange ? [createBandLayer(bandRange, formatter)] : []),
       { type: 'line', points, color: 'secondary' },
       ...pointLayers.filter((layer) => layer.points.length > 0),
     ],

@@ -1,7 +1,7 @@
 import { isFlagged } from './labFlag';
 import { toNameKey, type LabResult } from './labResult';
 
-const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 8;
 
 /** Names only: units and ranges differ between labs, so the app supplies none. */
 const COMMON_MARKER_NAMES = [

@@ -11,14 +11,16 @@ export interface RangeGauge {
   valuePosition: number;
 }
 
+/** The values that a scale must cover for a range to show. A single limit needs room on each side. */
+export function listScaleValues({ refLow, refHigh }: ReferenceRange): number[] {
+  const limits = [refLow, refHigh].filter((limit) => limit !== null);
+  return limits.length === 1 ? limits.flatMap((limit) => [limit * 0.8, limit * 1.2]) : limits;
+}
+
 /** Places a value and its range on one scale. A missing limit extends the band to that end. */
 export function layoutRangeGauge(result: ReferenceRange & { value: number }): RangeGauge {
   const { value, refLow, refHigh } = result;
-  const limits = [refLow, refHigh].filter((limit) => limit !== null);
-  // A single limit gives no scale, so the gauge covers a quarter of it on each side.
-  const anchors =
-    limits.length === 1 ? limits.flatMap((limit) => [limit * 0.75, limit * 1.25]) : limits;
-  const [min, max] = getExtent([value, ...anchors]);
+  const [min, max] = getExtent([value, ...listScaleValues(result)]);
   const getPosition = (number: number): number =>
     min === max ? 0.5 : MARGIN + ((number - min) / (max - min)) * (1 - 2 * MARGIN);
   return {

@@ -35,6 +35,16 @@ test('the library asks for no permission', async () => {
   expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('of the EXIF tags, only the capture time is passed on', async () => {
+  const exif = { DateTimeOriginal: '2026:10:17 07:33:12', GPSLatitude: 52.5 };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: URI, exif }] });
+  expect(await expoSystemPicker.pickImage('library')).toEqual({
+    status: 'picked',
+    uri: URI,
+    exifDateTime: '2026:10:17 07:33:12',
+  });
+});
+
 test('a dismissed picker is reported as cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await expoSystemPicker.pickImage('library')).toEqual({ status: 'cancelled' });

@@ -7,7 +7,7 @@ import {
 } from 'expo-image-picker';
 import type { SystemPicker } from '../../services/photos/photoAdapters';
 
-const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'] };
+const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 
 export const expoSystemPicker: SystemPicker = {
   async pickImage(source) {
@@ -17,7 +17,8 @@ export const expoSystemPicker: SystemPicker = {
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker(OPTIONS)).assets?.[0];
-    return asset ? { status: 'picked', uri: asset.uri } : { status: 'cancelled' };
+    if (!asset) return { status: 'cancelled' };
+    return { status: 'picked', uri: asset.uri, exifDateTime: asset.exif?.DateTimeOriginal };
   },
   async takePendingUri() {
     const result = await getPendingResultAsync();

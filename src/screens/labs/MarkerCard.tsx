@@ -55,7 +55,7 @@ export function MarkerCard({ result, isDateHidden = false }: MarkerCardProps): R
         </Row>
         {range !== null && (
           <>
-            <RangeGauge result={result} />
+            {result.comparator === null && <RangeGauge result={result} />}
             <Row justify="space-between" isWrapping>
               <AppText variant="caption" color="muted">
                 Reference {range}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -42,6 +42,12 @@ export function MarkerFieldsCard(props: MarkerFieldsCardProps): ReactElement {
   const { source, prefillDetails } = useMarkerPrefill(form, index, fields, latestResults);
   const flag = previewLabFlag(fields, formatter.locale.decimalSeparator);
   const title = `Marker ${index + 1}`;
+
+  // Limits in the wrong order are reported on the upper one, but either can correct them.
+  useEffect(() => {
+    if (form.getFieldState(`${path}.refHigh`).invalid) void form.trigger(`${path}.refHigh`);
+  }, [form, path, fields.refLow]);
+
   return (
     <Card>
       <Row style={styles.header}>

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/forms/Field';
 import { Input } from '../../components/forms/Input';
-import { Row } from '../../components/Stack';
 import { suggestMarkerNames } from '../../domain/labs/markerNames';
+import { SPACING } from '../../theme/layout';
 import type { LabPanelForm } from './useMarkerPrefill';
 
 interface MarkerNameFieldProps {
@@ -54,7 +55,13 @@ export function MarkerNameField(props: MarkerNameFieldProps): ReactElement {
         />
       </Field>
       {suggestions.length > 0 && (
-        <Row isWrapping>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
           {suggestions.map((name) => (
             <Chip
               key={name}
@@ -67,8 +74,13 @@ export function MarkerNameField(props: MarkerNameFieldProps): ReactElement {
               }}
             />
           ))}
-        </Row>
+        </ScrollView>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

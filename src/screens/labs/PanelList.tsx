@@ -18,10 +18,9 @@ function PanelCard({ panel }: { panel: LabPanelSummary }): ReactElement {
   const markerCount = formatter.formatCount(panel.markerCount, 'marker');
   const flagLabel = panel.flaggedCount > 0 ? `${panel.flaggedCount} flagged` : undefined;
   return (
-    <SwipeRow key={panel.id} deletion={createDeletion(panel.id)} isCard>
+    <SwipeRow deletion={createDeletion(panel.id)} isCard>
       <ListCard>
         <ListRow
-          icon="flask"
           title={formatter.formatDate(panel.localDate, 'medium')}
           subtitle={panel.labName ? `${panel.labName} · ${markerCount}` : markerCount}
           trailing={flagLabel && <Badge label={flagLabel} tone="danger" />}
@@ -39,7 +38,7 @@ export function PanelList(): ReactElement {
     <VirtualList
       items={records}
       getKey={(panel) => panel.id}
-      renderItem={(panel) => <PanelCard panel={panel} />}
+      renderItem={(panel) => <PanelCard key={panel.id} panel={panel} />}
       onEndReached={loadMore}
       emptyState={<NoLabResults />}
     />

@@ -82,6 +82,15 @@ describe('the panel form', () => {
     expect(readFields('Result')).toEqual(['<0.5']);
   });
 
+  test('clears a range error when the lower limit is corrected', async () => {
+    await openForm();
+    await fillLastMarker({ Name: 'ALT', Result: '27', 'Lower limit': '70', 'Upper limit': '45' });
+    await pressControl('Save results');
+    expect(screen.getByText('This is below the lower limit.')).toBeOnTheScreen();
+    await fillField('Lower limit', '7');
+    expect(screen.queryByText('This is below the lower limit.')).toBeNull();
+  });
+
   test('keeps the other markers when one is removed', async () => {
     await openForm();
     await fillLastMarker({ Name: 'ALT', Result: '27' });

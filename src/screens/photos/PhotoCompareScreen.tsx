@@ -70,7 +70,7 @@ export function PhotoCompareScreen({ route }: RouteProps<'PhotoCompare'>): React
           <ComparedPhoto label="After" photo={after} otherPhoto={before} />
         </Row>
       </Card>
-      <ModuleCard label="Between the photos" icon="git-compare">
+      <ModuleCard label="Between the photos" icon="swap-horizontal">
         <Row gap="xl" isWrapping style={styles.figures}>
           <ValueText
             value={formatter.formatNumber(dayCount)}

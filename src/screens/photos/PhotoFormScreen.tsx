@@ -18,7 +18,7 @@ const OPTIONAL_POSE_OPTIONS = [{ value: null, label: 'None' }, ...POSE_OPTIONS];
 export function PhotoFormScreen({ route }: RouteProps<'PhotoForm'>): ReactElement {
   const record = useEditedRecord(findPhoto, route.params.photoId);
   const createDeletion = usePhotoDeletion();
-  const { form, saveForm } = usePhotoForm(record);
+  const { form, setPhoto, saveForm } = usePhotoForm(record);
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'photo' });
   return (
@@ -29,7 +29,7 @@ export function PhotoFormScreen({ route }: RouteProps<'PhotoForm'>): ReactElemen
       deletion={record && createDeletion(record)}
       onSave={saveForm}
     >
-      <PhotoCard photo={field.value} error={fieldState.error?.message} onPicked={field.onChange} />
+      <PhotoCard photo={field.value} error={fieldState.error?.message} onPicked={setPhoto} />
       <Card>
         <ChoiceField
           control={control}

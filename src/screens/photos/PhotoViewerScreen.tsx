@@ -77,7 +77,7 @@ export function PhotoViewerScreen({
               <Button
                 label="Compare"
                 variant="primary"
-                icon="git-compare-outline"
+                icon="swap-horizontal"
                 isCompact
                 isFlexible
                 onPress={() =>

@@ -31,7 +31,7 @@ export function PhotosScreen({ navigation }: RouteProps<'Photos'>): ReactElement
           <Button
             label="Compare photos"
             variant="primary"
-            icon="git-compare-outline"
+            icon="swap-horizontal"
             onPress={() => {
               const counterpartId = findCounterpartId(database, newestPhoto) ?? secondPhoto.id;
               navigation.navigate('PhotoCompare', { photoIds: [counterpartId, newestPhoto.id] });

@@ -42,7 +42,27 @@ async function openForm() {
   return app;
 }
 
+async function pickFromLibrary(services, exifDateTime) {
+  const pick = { status: 'picked', uri: 'file:///cache/old.jpg', exifDateTime };
+  services.systemPicker.pickImage.mockResolvedValueOnce(pick);
+  await pressControl('Choose a photo from the library');
+}
+
 describe('the photo form', () => {
+  test('takes its date from the photo picked last', async () => {
+    const { services } = await openForm();
+    await pickFromLibrary(services, '2026:10:17 07:33:12');
+    await pickFromLibrary(services, '2026:11:14 07:33:12');
+    expect(screen.getByLabelText('Taken date: 14 Nov 2026')).toBeOnTheScreen();
+  });
+
+  test('keeps a date that the user chose', async () => {
+    const { services } = await openForm();
+    await pickDateOrTime(services, 'Taken date', '2026-12-01');
+    await pickFromLibrary(services, '2026:10:17 07:33:12');
+    expect(screen.getByLabelText('Taken date: 1 Dec 2026')).toBeOnTheScreen();
+  });
+
   test('adds a backdated photo to the grid', async () => {
     const { services } = await openPhotos([]);
     await pressControl('Add first photo');

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { SaveHandler } from '../../components/forms/useFormSubmission';
 import { savePhoto } from '../../database/photosRepository';
 import type { ProgressPhoto } from '../../database/schema/photos';
+import { getCaptureTimestamp } from '../../domain/photos/captureTimestamp';
 import { POSES, type Pose } from '../../domain/photos/progressPhoto';
 import { createPastTimestampSchema } from '../../domain/time/pastTimestampSchema';
 import { pickTimestamp, type Timestamp } from '../../domain/time/timestamp';
@@ -24,6 +25,7 @@ interface PhotoFormValues<Photo> {
 
 interface PhotoFormState {
   form: UseFormReturn<PhotoFormValues<FormPhoto | null>, unknown, PhotoFormValues<FormPhoto>>;
+  setPhoto(photo: PickedPhoto): void;
   saveForm: SaveHandler<PhotoFormValues<FormPhoto>>;
 }
 
@@ -40,12 +42,23 @@ export function usePhotoForm(record: ProgressPhoto | null): PhotoFormState {
     pose: z.enum(POSES).nullable(),
     timestamp: createPastTimestampSchema(clock.getTime),
   });
+  const form = useRecordForm(schema, {
+    photo: record?.fileName ?? null,
+    pose: record?.pose ?? null,
+    timestamp: record ? pickTimestamp(record) : readTimestamp(),
+  });
+  const { dirtyFields } = form.formState;
+
   return {
-    form: useRecordForm(schema, {
-      photo: record?.fileName ?? null,
-      pose: record?.pose ?? null,
-      timestamp: record ? pickTimestamp(record) : readTimestamp(),
-    }),
+    form,
+    setPhoto(photo) {
+      form.setValue('photo', photo, { shouldDirty: true, shouldValidate: true });
+      if (record || dirtyFields.timestamp) return;
+      // A new default, so that the time of the next pick can replace it.
+      form.resetField('timestamp', {
+        defaultValue: getCaptureTimestamp(photo.exifDateTime, readTimestamp(), clock.getTimeZone()),
+      });
+    },
     async saveForm({ photo, pose, timestamp }) {
       const id = record?.id ?? generateId();
       const writeRecord = (fileName: string): void =>

@@ -1,7 +1,8 @@
 export type PhotoSource = 'camera' | 'library';
 
 /** `uri` is a plaintext file in the cache. It may still hold the original's GPS tags. */
-export type SystemPick = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
+export type SystemPick =
+  { status: 'picked'; uri: string; exifDateTime?: string } | { status: 'cancelled' | 'denied' };
 
 /** The phone's camera and photo library. */
 export interface SystemPicker {

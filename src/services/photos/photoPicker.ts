@@ -11,7 +11,10 @@ import type { Photo } from './photoStore';
 const PURPOSE_KEY_NAME = 'photoPickPurpose';
 
 /** Base64 JPEGs that exist only in memory and carry no metadata. */
-export type PickedPhoto = Photo<string>;
+export interface PickedPhoto extends Photo<string> {
+  /** The original's EXIF `DateTimeOriginal`, where it had one. */
+  exifDateTime?: string;
+}
 
 export type PickOutcome =
   { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' | 'denied' };
@@ -58,7 +61,8 @@ export function createPhotoPicker(dependencies: PhotoPickerDependencies): PhotoP
       try {
         const pick = await systemPicker.pickImage(source);
         if (pick.status !== 'picked') return pick;
-        return { status: 'picked', photo: await encodePhoto(pick.uri, purpose) };
+        const photo = await encodePhoto(pick.uri, purpose);
+        return { status: 'picked', photo: { ...photo, exifDateTime: pick.exifDateTime } };
       } finally {
         await secretStorage.removeItem(PURPOSE_KEY_NAME);
       }
