@@ -4,18 +4,18 @@ import { layoutPhotoGrid } from './photoGrid';
 
 function listRowShapes(localDates) {
   const rows = layoutPhotoGrid(localDates.map((localDate) => ({ localDate })));
-  return rows.map(({ startsMonth, photos }) => [startsMonth, photos.length]);
+  return rows.map(({ startsYear, photos }) => [startsYear, photos.length]);
 }
 
-test('a fourth photo in a month wraps without a new heading', () => {
-  expect(listRowShapes(['2027-01-09', '2027-01-08', '2027-01-02', '2027-01-01'])).toEqual([
+test('a fourth photo in a year wraps without a new heading', () => {
+  expect(listRowShapes(['2027-03-09', '2027-02-08', '2027-01-02', '2027-01-01'])).toEqual([
     [true, 3],
     [false, 1],
   ]);
 });
 
-test('the same month of another year starts a new row', () => {
-  expect(listRowShapes(['2027-01-09', '2026-01-09'])).toEqual([
+test('another year starts a new row', () => {
+  expect(listRowShapes(['2027-01-01', '2026-12-31'])).toEqual([
     [true, 1],
     [true, 1],
   ]);

@@ -48,7 +48,7 @@ interface PhotoGridProps extends PagedRecords<ProgressPhoto> {
   onSelect(photoId: string): void;
 }
 
-/** Thumbnails under month headings. Only the rows on screen are decrypted. */
+/** Thumbnails under year headings. Only the rows on screen are decrypted. */
 export function PhotoGrid({
   records,
   loadMore,
@@ -56,7 +56,6 @@ export function PhotoGrid({
   onSelect,
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
-  const formatter = useFormatter();
   const rows = useMemo(() => layoutPhotoGrid(records), [records]);
   return (
     <VirtualList
@@ -64,11 +63,11 @@ export function PhotoGrid({
       getKey={(row) => row.photos.map(({ id }) => id).join()}
       onEndReached={loadMore}
       emptyState={emptyState}
-      renderItem={({ localDate, startsMonth, photos }) => (
+      renderItem={({ year, startsYear, photos }) => (
         <Stack gap="sm">
-          {startsMonth && (
-            <AppText variant="label" color="secondary" role="heading" style={styles.month}>
-              {formatter.formatDate(localDate, 'monthAndYear')}
+          {startsYear && (
+            <AppText variant="label" color="secondary" role="heading" style={styles.year}>
+              {year}
             </AppText>
           )}
           <Row align="stretch">
@@ -85,7 +84,7 @@ export function PhotoGrid({
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  month: { paddingTop: SPACING.xs },
+  year: { paddingTop: SPACING.xs },
   cell: { flex: 1 },
   tile: {
     flexGrow: 1,
