@@ -13,11 +13,13 @@ h3 { margin-bottom: 4px; font-size: 12.5px; overflow-wrap: anywhere; }
 .note { color: ${colors.secondary}; font-size: 10px; }
 p.note { margin: 2px 0 6px; }
 .disclaimer { margin-top: 8px; padding: 7px 10px; border: 1px solid ${colors.muted}; border-radius: 6px; font-size: 10px; break-inside: avoid; }
+body > .disclaimer:last-child { break-before: avoid; }
+.opening { break-inside: avoid; }
 .summary { break-after: page; }
 .summary h2 { margin-top: 12px; }
 .block { margin-bottom: 10px; break-inside: avoid; }
 .half, .photo { display: inline-block; vertical-align: top; padding-right: 10px; }
-.half { width: 50%; }
+.half { width: 50%; padding-right: 20px; }
 .photo { width: 25%; }
 .photo img { width: 100%; height: 205px; object-fit: contain; }
 svg { display: block; width: 100%; height: auto; }
@@ -28,9 +30,9 @@ svg { display: block; width: 100%; height: auto; }
 .value { font-size: 18px; font-weight: 700; }
 table { width: 100%; border-collapse: collapse; font-size: 10.5px; font-variant-numeric: tabular-nums; }
 tr { break-inside: avoid; }
-th, td { padding: 3px 6px; text-align: left; vertical-align: top; overflow-wrap: break-word; max-width: 200px; }
+th, td { padding: 2px 6px; text-align: left; vertical-align: top; overflow-wrap: break-word; max-width: 200px; }
 th { border-bottom: 1px solid ${colors.text}; color: ${colors.secondary}; font-size: 10px; }
 td { border-bottom: 1px solid ${colors.track}; }
 .numeric { text-align: right; white-space: nowrap; }
-.wide { width: 30%; max-width: none; overflow-wrap: anywhere; white-space: pre-line; }
+.wide { width: 36%; max-width: none; overflow-wrap: anywhere; white-space: pre-line; }
 `;

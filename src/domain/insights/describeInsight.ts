@@ -127,11 +127,11 @@ export function describeStrength(r: number): string {
   return Math.abs(r) >= 0.4 ? 'Moderate' : 'Weak';
 }
 
-export function formatCorrelation(r: number, formatter: Formatter): string {
+function formatCorrelation(r: number, formatter: Formatter): string {
   return `${r < 0 ? '−' : ''}${formatter.formatNumber(Math.abs(r), 2, 2)}`;
 }
 
-export function describeLag(lagDays: number): string {
+function describeLag(lagDays: number): string {
   return LAG_LABELS[lagDays] ?? `${lagDays} days later`;
 }
 

@@ -13,11 +13,19 @@ export interface MarkedDose extends TypedDose {
 }
 
 /** 250 mcg and 0.25 mg are the same amount. */
-export function isSameAmount(first: MarkedDose, second: MarkedDose): boolean {
+function isSameAmount(first: MarkedDose, second: MarkedDose): boolean {
   if (first.convertedDose !== null && second.convertedDose !== null) {
     return first.convertedDose === second.convertedDose;
   }
   return first.dose === second.dose && first.unit === second.unit;
+}
+
+/** The first of one product's `doses`, and each one whose amount differs from the previous. */
+export function listAmountChanges<Dose extends MarkedDose>(doses: Dose[]): Dose[] {
+  return doses.filter((dose, index) => {
+    const previousDose = doses[index - 1];
+    return !previousDose || !isSameAmount(previousDose, dose);
+  });
 }
 
 /**
@@ -33,11 +41,7 @@ export function createDoseLayers(
     .filter(({ localDate }) => localDate >= range.from)
     .map(({ localDate }) => toDayNumber(localDate));
   if (positions.length === 0) return [];
-  const marks = doses
-    .filter((dose, index) => {
-      const previousDose = doses[index - 1];
-      return !previousDose || !isSameAmount(previousDose, dose);
-    })
+  const marks = listAmountChanges(doses)
     .slice(-MAX_MARK_COUNT)
     .map((dose) => ({
       x: Math.max(toDayNumber(dose.localDate), toDayNumber(range.from)),

@@ -2,6 +2,9 @@ import { countDaysBetween } from '../time/localDate';
 import type { Block, ModuleContent, Report, ReportContext } from './reportDocument';
 import { MODULE_TITLES, type ReportModule } from './reportOptions';
 
+/** Two rows on the first page. */
+const MAX_FIGURE_COUNT = 8;
+
 /** A null `content` means that the module has no record in the period. */
 export function assembleReport(
   modules: { module: ReportModule; content: ModuleContent | null }[],
@@ -11,7 +14,9 @@ export function assembleReport(
   const { formatDate, formatCount } = formatter;
   const emptyBlocks: Block[] = [{ type: 'note', text: 'Nothing was recorded in this period.' }];
   const contents = modules.flatMap(({ content }) => content ?? []);
-  const figures = contents.flatMap(({ summaryFigure }) => summaryFigure ?? []);
+  const figures = contents
+    .flatMap(({ summaryFigure }) => summaryFigure ?? [])
+    .slice(0, MAX_FIGURE_COUNT);
   const dayCount = formatCount(countDaysBetween(range.from, range.to) + 1, 'day');
   return {
     subjectName,

@@ -1,6 +1,6 @@
 import { formatDose } from '../doses/formatDose';
-import { SITES, type SiteCode } from '../doses/sites';
-import { isSameAmount, type MarkedDose } from '../progress/doseMarks';
+import { SITE_CODES, SITES, type SiteCode } from '../doses/sites';
+import { listAmountChanges, type MarkedDose } from '../progress/doseMarks';
 import { computeAdherence, type Adherence } from '../schedules/adherence';
 import { describeSchedule } from '../schedules/describeSchedule';
 import type { Occurrence } from '../schedules/occurrences';
@@ -17,6 +17,7 @@ import {
 
 /** A dose that differs from day to day would otherwise fill the first page. */
 const MAX_SUMMARY_CHANGE_COUNT = 4;
+const MAX_FULL_LOG_COUNT = 120;
 
 type ReportedDose = MarkedDose &
   Timestamp & { productId: string; siteCode: SiteCode | null; notes: string };
@@ -35,12 +36,10 @@ function formatAdherence({ takenCount, totalCount, ratio }: Adherence): string {
     : `${takenCount} of ${totalCount} (${Math.round(ratio * 100)}%)`;
 }
 
-/** `2.5 mg from 2 Jan, then 5 mg from 16 Nov`. */
+/** `2.5 mg, then 5 mg from 16 Nov`. The first amount has no date: it may predate the period. */
 function describeDoseChanges(doses: ReportedDose[], { formatter }: ReportContext): string {
-  const changes = doses.filter((dose, index) => {
-    const previousDose = doses[index - 1];
-    return !previousDose || !isSameAmount(previousDose, dose);
-  });
+  const [firstDose, ...changes] = listAmountChanges(doses);
+  if (!firstDose) return 'None logged';
   const latestChanges = changes
     .slice(-MAX_SUMMARY_CHANGE_COUNT)
     .map(
@@ -48,8 +47,31 @@ function describeDoseChanges(doses: ReportedDose[], { formatter }: ReportContext
         `${formatDose(formatter, dose)} from ${formatter.formatDate(dose.localDate, 'medium')}`,
     );
   const omittedCount = changes.length - latestChanges.length;
-  const lead = omittedCount > 0 ? [formatter.formatCount(omittedCount, 'earlier amount')] : [];
-  return [...lead, ...latestChanges].join(', then ') || 'None logged';
+  const omission = omittedCount > 0 ? [formatter.formatCount(omittedCount, 'other change')] : [];
+  return [formatDose(formatter, firstDose), ...omission, ...latestChanges].join(', then ');
+}
+
+/** Over a long period, only the doses that tell something new, so that the log stays readable. */
+function selectListedDoses({ products, doses }: DoseRecords): ReportedDose[] {
+  if (doses.length <= MAX_FULL_LOG_COUNT) return doses;
+  const changes = new Set(
+    products.flatMap(({ id }) =>
+      listAmountChanges(doses.filter(({ productId }) => productId === id)),
+    ),
+  );
+  return doses.filter((dose) => changes.has(dose) || dose.notes !== '');
+}
+
+function createSiteTable(doses: ReportedDose[]): TableBlock {
+  return {
+    type: 'table',
+    title: 'Sites',
+    columns: [{ header: 'Site' }, { header: 'Doses', isNumeric: true }],
+    rows: SITE_CODES.flatMap((code) => {
+      const doseCount = doses.filter(({ siteCode }) => siteCode === code).length;
+      return doseCount === 0 ? [] : [[SITES[code].label, String(doseCount)]];
+    }),
+  };
 }
 
 function createProductTable(records: DoseRecords, context: ReportContext): TableBlock {
@@ -60,7 +82,7 @@ function createProductTable(records: DoseRecords, context: ReportContext): Table
       { header: 'Product' },
       { header: 'Logged dose', isWide: true },
       { header: 'Doses', isNumeric: true },
-      { header: 'Scheduled and taken', isNumeric: true },
+      { header: 'Taken of scheduled', isNumeric: true },
     ],
     rows: records.products.flatMap(({ id, name }) => {
       const doses = records.doses.filter(({ productId }) => productId === id);
@@ -133,9 +155,11 @@ export function createDosesContent(
       ];
     }),
   };
+  const listedDoses = selectListedDoses(records);
   const doseTable: Block = {
     type: 'table',
-    title: 'Every dose',
+    title:
+      listedDoses === records.doses ? 'Every dose' : 'First doses, changes and doses with a note',
     columns: [
       { header: 'Date' },
       { header: 'Time' },
@@ -144,7 +168,7 @@ export function createDosesContent(
       { header: 'Site' },
       { header: 'Notes', isWide: true },
     ],
-    rows: records.doses.map((dose) => [
+    rows: listedDoses.map((dose) => [
       formatDay(dose.localDate),
       formatter.formatTime(dose.localTime),
       getName(dose.productId),
@@ -156,6 +180,11 @@ export function createDosesContent(
   return {
     summaryFigure: adherence.ratio === null ? loggedFigure : createAdherenceFigure(adherence),
     summaryBlocks: [createProductTable(records, context)],
-    blocks: [{ type: 'figures', figures }, scheduleTable, doseTable],
+    blocks: [
+      { type: 'figures', figures },
+      scheduleTable,
+      createSiteTable(records.doses),
+      doseTable,
+    ],
   };
 }

@@ -6,6 +6,7 @@ import { parseTimestamp, seedMetrics } from '../../../test/support/trendsFixture
 import { saveWaterLog } from '../../database/waterRepository';
 import { DISCLAIMER } from '../../domain/disclaimer';
 import { getPaperSize } from '../../domain/report/paperSize';
+import { listDates } from '../../domain/time/localDate';
 import { buildReport } from './buildReport';
 import { renderReportHtml } from './renderReportHtml';
 
@@ -45,9 +46,19 @@ test('the summary lists each dose change', async () => {
   seedInjection(database, { localDate: '2026-12-27', dose: 2500, unit: 'mcg' });
   seedInjection(database, { localDate: '2027-01-03', dose: 5 });
   const [, productTable] = (await buildFor(['doses'])).summary;
-  expect(productTable.rows).toEqual([
-    ['BPC-157', '2.5 mg from 20 Dec 2026, then 5 mg from 3 Jan 2027', '3', '–'],
-  ]);
+  expect(productTable.rows).toEqual([['BPC-157', '2.5 mg, then 5 mg from 3 Jan 2027', '3', '–']]);
+});
+
+test('a long period lists only first doses, changes and doses with a note', async () => {
+  seedProduct(database);
+  const range = { from: '2026-01-12', to: TODAY };
+  for (const localDate of listDates(range)) {
+    const notes = localDate === '2026-03-01' ? 'Bruised' : '';
+    seedInjection(database, { localDate, notes, dose: localDate < '2026-06-01' ? 1 : 2 });
+  }
+  const { sections } = await buildFor(['doses'], { range });
+  const dates = sections[0].blocks.at(-1).rows.map(([date]) => date);
+  expect(dates).toEqual(['12 Jan 2026', '1 Mar 2026', '1 Jun 2026']);
 });
 
 test('the weight change is in the user’s unit', async () => {

@@ -17,6 +17,7 @@ const HALF_CHART_SIZE = { width: 330, height: 150, fontSize: 10 };
 
 /** iOS does not repeat a table's header on a new page, so each unbroken run of rows has its own. */
 const ROWS_PER_HEADER = 16;
+const MAX_NARROW_COLUMN_COUNT = 3;
 
 function renderElement(tag: string, text: string | undefined, className = ''): string {
   return text === undefined ? '' : `<${tag} class="${className}">${escapeHtml(text)}</${tag}>`;
@@ -35,14 +36,20 @@ function renderTable({ title, columns, rows }: TableBlock): string {
     'th',
     columns.map(({ header }) => header),
   );
-  const runCount = Math.ceil(rows.length / ROWS_PER_HEADER);
+  // A narrow table stands in two columns, so that a label stays near its number.
+  const isNarrow = columns.length <= MAX_NARROW_COLUMN_COUNT;
+  const minRunCount = isNarrow ? Math.min(rows.length, 2) : 0;
+  const runCount = Math.max(Math.ceil(rows.length / ROWS_PER_HEADER), minRunCount);
   const runLength = Math.ceil(rows.length / runCount);
-  return Array.from({ length: runCount }, (_, runIndex) => {
+  // A blank heading keeps the second column level with the first.
+  const continuationTitle = isNarrow ? '\u00a0' : undefined;
+  const runs = Array.from({ length: runCount }, (_, runIndex) => {
     const runRows = rows.slice(runIndex * runLength, (runIndex + 1) * runLength);
-    const heading = renderElement('h3', runIndex === 0 ? title : undefined);
+    const heading = renderElement('h3', runIndex === 0 ? title : continuationTitle);
     const body = runRows.map((cells) => renderRow('td', cells)).join('');
-    return `<div class="block">${heading}<table><thead>${headerRow}</thead><tbody>${body}</tbody></table></div>`;
-  }).join('');
+    return `<div class="block ${isNarrow ? 'half' : ''}">${heading}<table><thead>${headerRow}</thead><tbody>${body}</tbody></table></div>`;
+  });
+  return `<div>${runs.join('')}</div>`;
 }
 
 function renderFigure({ label, value, detail }: Figure): string {
@@ -79,8 +86,16 @@ function renderBlock(block: Block): string {
   }
 }
 
+/** Keeps the heading on one page with the figures and charts that open the section. */
 function renderSection(title: string, blocks: Block[], className: string): string {
-  return `<section class="${className}">${renderElement('h2', title)}${blocks.map(renderBlock).join('')}</section>`;
+  const openingCount = Math.max(
+    blocks.findIndex(({ type }) => type === 'table'),
+    0,
+  );
+  const renderedBlocks = blocks.map(renderBlock);
+  const opening = renderElement('h2', title) + renderedBlocks.slice(0, openingCount).join('');
+  const remainder = renderedBlocks.slice(openingCount).join('');
+  return `<section class="${className}"><div class="opening">${opening}</div>${remainder}</section>`;
 }
 
 /** A self-contained page. Its content security policy forbids scripts and network requests. */
