@@ -25,9 +25,19 @@ test('Trends in each period', async ({ page }) => {
   await captureScreen(page, 'trends-week');
 });
 
+test('Home cards on a small phone', async ({ page }) => {
+  await openPreview(page, { demo: 120 });
+  await pressButton(page, 'Log mood 4, Good');
+  await page.setViewportSize({ width: 320, height: 1700 });
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: `screenshots/trends-home-cards-${colorScheme}-320.png` });
+  }
+});
+
 test('histories', async ({ page }) => {
   await openPreview(page, { demo: 120 });
-  await captureScreen(page, 'trends-home-cards');
   for (const name of ['Weight', 'Mood', 'Sleep', 'Activity']) {
     await openModule(page, name);
     await captureScreen(page, `${name.toLowerCase()}-history`);
@@ -77,4 +87,11 @@ test('health store failing', async ({ page }) => {
   await openPreview(page, { demo: 30, fail: 1 });
   await openModule(page, 'Activity');
   await captureScreen(page, 'activity-failed');
+});
+
+test('health store slow', async ({ page }) => {
+  await openPreview(page, { demo: 0, delay: 20_000 });
+  await pressButton(page, 'Connect in Settings');
+  await pressButton(page, 'Connect Sample Health');
+  await captureScreen(page, 'health-connecting');
 });

@@ -1,10 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import type { ChartDescription } from '../../domain/charts/chartDescription';
 import { CHART_FONT_SIZE, layoutChart } from '../../domain/charts/layoutChart';
 import { ChartReadout } from './ChartReadout';
 import { ChartShapes } from './ChartShapes';
 
+const FADE_DURATION_MS = 200;
 const MAX_FONT_SCALE = 1.3;
 
 interface ChartProps {
@@ -29,14 +31,18 @@ export function Chart({ description, height = 180 }: ChartProps): ReactElement {
       style={{ height, alignSelf: 'stretch' }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      {/* The key fades the chart in, and clears the readout, when it shows other data. */}
       {layout && (
-        <View style={{ position: 'absolute' }}>
+        <Animated.View
+          key={summary}
+          entering={FadeIn.duration(FADE_DURATION_MS)}
+          style={StyleSheet.absoluteFill}
+        >
           <ChartShapes shapes={layout.shapes} width={width} height={height} />
-          {/* The key clears the selection when the chart shows other data. */}
           {readout && readout.points.length > 0 && (
-            <ChartReadout key={summary} readout={readout} plot={layout.plot} />
+            <ChartReadout readout={readout} plot={layout.plot} />
           )}
-        </View>
+        </Animated.View>
       )}
     </View>
   );

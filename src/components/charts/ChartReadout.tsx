@@ -16,15 +16,46 @@ interface ChartReadoutProps {
   plot: Plot;
 }
 
+function Selection({
+  readout,
+  plot,
+  index,
+}: ChartReadoutProps & { index: number }): ReactElement | null {
+  const styles = useStyles();
+  const point = readout.points[index];
+  if (!point) return null;
+  const { value, caption } = readout.describePoint(point, index);
+  const x = plot.scaleX(point.x);
+  const y = plot.scaleY(point.y);
+  const bubbleSide =
+    x < plot.right / 2
+      ? { left: x + SPACING.md, right: 0, alignItems: 'flex-start' as const }
+      : { left: 0, width: x - SPACING.md, alignItems: 'flex-end' as const };
+  return (
+    <View style={styles.selection}>
+      <View style={[styles.cursor, { left: x, top: plot.top, height: plot.bottom - plot.top }]} />
+      <View style={[styles.dot, { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />
+      <View style={[styles.bubbleSlot, bubbleSide]}>
+        <View style={styles.bubble}>
+          <AppText variant="captionStrong" color="card" maxFontSizeMultiplier={1.3}>
+            {value}
+          </AppText>
+          <AppText variant="small" color="track" maxFontSizeMultiplier={1.3}>
+            {caption}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
 /**
  * Covers a chart. A tap or a horizontal drag selects the nearest value, and a second tap clears
  * it. A vertical drag is left to the enclosing scroll view.
  */
 export function ChartReadout({ readout, plot }: ChartReadoutProps): ReactElement {
-  const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const pressedIndex = useRef(-1);
-  const point = readout.points[selectedIndex];
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -32,30 +63,6 @@ export function ChartReadout({ readout, plot }: ChartReadoutProps): ReactElement
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setSelectedIndex(findNearestIndex(readout.points, plot, x)));
 
-  function renderSelection(x: number, y: number, value: string, caption: string): ReactElement {
-    const bubbleSide =
-      x < plot.right / 2
-        ? { left: x + SPACING.md, right: 0, alignItems: 'flex-start' as const }
-        : { left: 0, width: x - SPACING.md, alignItems: 'flex-end' as const };
-    return (
-      <View style={styles.selection}>
-        <View style={[styles.cursor, { left: x, top: plot.top, height: plot.bottom - plot.top }]} />
-        <View style={[styles.dot, { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />
-        <View style={[styles.bubbleSlot, bubbleSide]}>
-          <View style={styles.bubble}>
-            <AppText variant="captionStrong" color="card" maxFontSizeMultiplier={1.3}>
-              {value}
-            </AppText>
-            <AppText variant="small" color="track" maxFontSizeMultiplier={1.3}>
-              {caption}
-            </AppText>
-          </View>
-        </View>
-      </View>
-    );
-  }
-
-  const text = point && readout.describePoint(point, selectedIndex);
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
       <Pressable
@@ -69,9 +76,7 @@ export function ChartReadout({ readout, plot }: ChartReadoutProps): ReactElement
         }}
         onPress={() => setSelectedIndex(pressedIndex.current)}
       >
-        {point &&
-          text &&
-          renderSelection(plot.scaleX(point.x), plot.scaleY(point.y), text.value, text.caption)}
+        <Selection readout={readout} plot={plot} index={selectedIndex} />
       </Pressable>
     </GestureDetector>
   );

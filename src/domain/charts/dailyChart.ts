@@ -1,9 +1,11 @@
 import type { Formatter } from '../format/formatter';
 import { toDayNumber, type DateRange } from '../time/localDate';
 import type { ChartColor, ChartDescription, Layer, YAxis } from './chartDescription';
-import { bucketSeries, describeBucket, getMeanValue, type DailySeries } from './dailySeries';
+import { bucketSeries, describeBucket, type DailySeries } from './dailySeries';
 import { getExtent } from './valueScale';
 import { createDateAxis } from './xAxes';
+
+const MAX_SPARSE_POINT_COUNT = 31;
 
 export interface DailyChartInput {
   series: DailySeries;
@@ -20,12 +22,16 @@ interface DailyChartStyle {
   formatValue(value: number): string;
 }
 
+export function getPointSize(series: DailySeries): 'small' | 'medium' {
+  return series.length > MAX_SPARSE_POINT_COUNT ? 'small' : 'medium';
+}
+
 function summarizeSeries({ series, formatter }: DailyChartInput, style: DailyChartStyle): string {
-  const mean = getMeanValue(series);
-  if (mean === null) return `${style.name}: no entries in this period.`;
+  const latest = series.at(-1);
+  if (!latest) return `${style.name}: no entries in this period.`;
   const [min, max] = getExtent(series.map(({ y }) => y)).map((value) => style.formatValue(value));
   const days = formatter.formatCount(series.length, 'day');
-  return `${style.name} on ${days}: average ${style.formatValue(mean)}, lowest ${min}, highest ${max}.`;
+  return `${style.name} on ${days}: latest ${style.formatValue(latest.y)}, lowest ${min}, highest ${max}.`;
 }
 
 /** A chart of one value a day. Long ranges show averages, and days without a value stay blank. */
@@ -45,10 +51,10 @@ export function createDailyChart(input: DailyChartInput, style: DailyChartStyle)
             points: visiblePoints,
             color,
             isSmooth: true,
-            hasArea: true,
+            hasArea: span > 1,
             maxGap: span,
           },
-          { type: 'points', points: visiblePoints, color, size: 'medium' },
+          { type: 'points', points: visiblePoints, color, size: getPointSize(points) },
           { type: 'points', points: visiblePoints.slice(-1), color },
         ];
   return {

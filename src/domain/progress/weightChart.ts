@@ -1,5 +1,5 @@
 import type { ChartDescription, Layer } from '../charts/chartDescription';
-import type { DailyChartInput } from '../charts/dailyChart';
+import { getPointSize, type DailyChartInput } from '../charts/dailyChart';
 import { describeBucket, type DailySeries } from '../charts/dailySeries';
 import { getExtent } from '../charts/valueScale';
 import { createDateAxis } from '../charts/xAxes';
@@ -16,7 +16,6 @@ import {
 
 /** Someone who weighs in weekly, and misses a week, still gets one line. */
 const MAX_GAP_DAYS = 15;
-const MAX_SPARSE_POINT_COUNT = 31;
 const NEAR_TARGET_KG = 2;
 
 interface WeightChartInput extends DailyChartInput {
@@ -68,9 +67,8 @@ export function createWeightChart(input: WeightChartInput): ChartDescription {
     layers.push({ type: 'goal', value, color: 'muted', label: `Target ${formatNumber(value, 1)}` });
   }
   const color = 'accent';
-  const size = points.length > MAX_SPARSE_POINT_COUNT ? 'small' : 'medium';
   layers.push(
-    { type: 'points', points, color, size },
+    { type: 'points', points, color, size: getPointSize(points) },
     { type: 'line', points: averages, color, isSmooth: true, hasArea: true, maxGap: MAX_GAP_DAYS },
     { type: 'points', points: averages.slice(-1), color },
   );

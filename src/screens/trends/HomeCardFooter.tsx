@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/layout';
 
 interface HomeCardFooterProps {
   title: string;
-  caption: string;
+  caption?: string;
   /** An `IconButton`. */
   children?: ReactNode;
 }
@@ -16,9 +16,11 @@ export function HomeCardFooter({ title, caption, children }: HomeCardFooterProps
     <Row gap="none" style={{ marginTop: 'auto', minHeight: MIN_TOUCH_SIZE }}>
       <Stack gap="none" isFlexible accessible>
         <AppText variant="captionStrong">{title}</AppText>
-        <AppText variant="small" color="muted">
-          {caption}
-        </AppText>
+        {caption ? (
+          <AppText variant="small" color="muted">
+            {caption}
+          </AppText>
+        ) : null}
       </Stack>
       {children}
     </Row>

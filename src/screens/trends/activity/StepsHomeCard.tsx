@@ -37,8 +37,10 @@ export function StepsHomeCard(): ReactElement {
         height={36}
       />
       <HomeCardFooter
-        title={activeKcal === null ? 'Steps' : `${formatter.formatNumber(activeKcal)} active kcal`}
-        caption={formatter.formatDay(localDate, today)}
+        title={formatter.formatDay(localDate, today)}
+        caption={
+          activeKcal === null ? undefined : `${formatter.formatNumber(activeKcal)} active kcal`
+        }
       />
     </ModuleCard>
   );

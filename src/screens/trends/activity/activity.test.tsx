@@ -51,7 +51,7 @@ test('Retry recovers from a failed read', async () => {
   await pressControl('Activity details');
   conditionsStore.setState({ isFailing: false });
   await pressControl('Retry');
-  expect(screen.getByRole('img', { name: /^Steps on 1 day: average 7,639/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Steps on 1 day: latest 7,639/ })).toBeOnTheScreen();
 });
 
 test('the cached days can be deleted after disconnecting', async () => {

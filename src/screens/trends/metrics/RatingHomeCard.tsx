@@ -56,7 +56,9 @@ function RatingHomeCard({ kind }: { kind: RatingKind }): ReactElement {
       <Stack gap="none" accessible>
         <AppText variant="heading">{getRatingLabel(kind, latest.value)}</AppText>
         <AppText variant="caption" color="muted">
-          {isToday ? `Today, ${formatTime(latest.localTime)}` : formatDay(latest.localDate, today)}
+          {isToday
+            ? `Today, ${formatTime(latest.localTime)}`
+            : `${formatDay(latest.localDate, today)} · and today?`}
         </AppText>
       </Stack>
       <RatingButtons

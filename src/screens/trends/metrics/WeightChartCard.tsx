@@ -62,7 +62,7 @@ export function WeightChartCard({
         />
       )}
       <Chart description={chart} height={visibleSeries.length > 0 ? 210 : 110} />
-      {visibleSeries.length > 0 && (
+      {visibleSeries.length > 1 && (
         <AppText variant="caption" color="muted" numberOfLines={2}>
           Line: 7-day average{product && hasDoseTicks ? ` · ticks: ${product.name} doses` : ''}
         </AppText>

@@ -6,7 +6,6 @@ import { ModuleCard } from '../../../components/ModuleCard';
 import { ValueText } from '../../../components/ValueText';
 import { getLatestSleepWeek } from '../../../database/trendQueries';
 import { toBareChart } from '../../../domain/charts/dailyChart';
-import { getRatingLabel } from '../../../domain/progress/ratings';
 import { createSleepChart } from '../../../domain/sleep/sleepChart';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
@@ -37,8 +36,8 @@ export function SleepHomeCard(): ReactElement {
         height={36}
       />
       <HomeCardFooter
-        title={getRatingLabel('sleepQuality', quality.y)}
-        caption={formatter.formatDay(range.to, today)}
+        title={formatter.formatDay(range.to, today)}
+        caption={`Quality ${formatter.formatNumber(quality.y)}/5`}
       >
         <IconButton icon="add" label="Log sleep" tone="sleep" onPress={openForm} />
       </HomeCardFooter>
