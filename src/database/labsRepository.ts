@@ -6,7 +6,7 @@ import type { Database } from './database';
 import { deleteRecord, findRecord, insertRecords, isInRange, upsertRecord } from './records';
 import { labMarkers, labPanels, type LabPanel } from './schema/labs';
 
-export interface LabPanelDetail extends LabPanel {
+interface LabPanelDetail extends LabPanel {
   /** In the order in which they were entered. */
   markers: LabResult[];
 }

@@ -15,7 +15,7 @@ export interface WeighedPhoto extends ProgressPhoto {
   weight: NearestWeight | null;
 }
 
-export interface ViewedPhoto extends WeighedPhoto {
+interface ViewedPhoto extends WeighedPhoto {
   olderId: string | null;
   newerId: string | null;
   /** The photo to compare it with by default. Null for the only photo. */

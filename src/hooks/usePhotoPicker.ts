@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 export type PickStatus = 'idle' | 'picking' | 'denied' | 'failed';
 
-export interface PhotoPicking {
+interface PhotoPicking {
   status: PickStatus;
   pickPhoto(source: PhotoSource): Promise<void>;
 }

@@ -16,7 +16,7 @@ import { COMPARATOR_SIGNS, parseLabValue, splitComparator } from './labValueText
 /** The fields that an earlier result of the same marker can prefill. */
 export const DETAIL_FIELD_NAMES = ['unit', 'refLow', 'refHigh'] as const;
 
-export type MarkerDetailFields = Record<(typeof DETAIL_FIELD_NAMES)[number], string>;
+type MarkerDetailFields = Record<(typeof DETAIL_FIELD_NAMES)[number], string>;
 
 export interface MarkerFields extends MarkerDetailFields {
   name: string;

@@ -5,7 +5,7 @@ import type { ReferenceRange } from './labResult';
 const MARGIN = 0.18;
 
 /** Positions along a horizontal gauge, from 0 to 1. */
-export interface RangeGauge {
+interface RangeGauge {
   bandStart: number;
   bandEnd: number;
   valuePosition: number;

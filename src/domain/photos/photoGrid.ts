@@ -2,7 +2,7 @@ import type { LocalDate } from '../time/localDate';
 
 export const GRID_COLUMN_COUNT = 3;
 
-export interface GridRow<Item> {
+interface GridRow<Item> {
   year: string;
   startsYear: boolean;
   photos: Item[];

@@ -5,7 +5,7 @@ export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
 export const MAX_EDGE_BY_PURPOSE: Record<PhotoPurpose, number> = { progress: 1600, meal: 1024 };
 export const THUMBNAIL_MAX_EDGE = 480;
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

@@ -14,7 +14,7 @@ import { createNodePhotoFiles } from './nodePhotoFiles';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 
-export interface TestPhotoServices extends PhotoServices {
+interface TestPhotoServices extends PhotoServices {
   /** Picks a new image unless a test mocks another outcome. */
   systemPicker: jest.Mocked<SystemPicker>;
   /** Returns a JPEG signature followed by `4 * maxEdge` bytes that repeat the source URI. */
