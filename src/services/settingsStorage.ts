@@ -1,5 +1,6 @@
 import { createDefaultSettings, parseSettings, type Settings } from '../domain/settings/settings';
-import type { CoreServices, KeyValueStorage } from './coreServices';
+import type { KeyValueStorage } from './coreServices';
+import type { StorageServices } from './startup/storageServices';
 
 export const SETTINGS_STORAGE_KEY = 'settings';
 
@@ -12,7 +13,7 @@ export function saveSettings(storage: KeyValueStorage, settings: Settings): Prom
  * lost value may have been "on". A first launch saves the defaults before the journal is created.
  */
 export async function loadSettings(
-  { plainStorage, locale }: CoreServices,
+  { plainStorage, locale }: StorageServices,
   hasJournal: boolean,
 ): Promise<Settings> {
   const defaults = { ...createDefaultSettings(locale), lockEnabled: hasJournal };

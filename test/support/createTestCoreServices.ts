@@ -4,16 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type {
   CoreServices,
-  KeyValueStorage,
   Lifecycle,
   LifecycleState,
   PickerRequest,
 } from '../../src/services/coreServices';
+import { createMemoryStorage, type MemoryStorage } from './createMemoryStorage';
 import { createNodeDatabaseFiles } from './nodeDatabaseFiles';
 import { createTestClock, type TestClock } from './testClock';
 import { TEST_LOCALE } from './testLocale';
 
-type MemoryStorage = KeyValueStorage & { items: Map<string, string> };
 type TestLifecycle = Lifecycle & { setState(state: LifecycleState): void };
 
 export interface TestCoreServices extends CoreServices {
@@ -33,16 +32,6 @@ const directories: string[] = [];
 afterAll(() =>
   directories.forEach((directory) => rmSync(directory, { recursive: true, force: true })),
 );
-
-function createMemoryStorage(): MemoryStorage {
-  const items = new Map<string, string>();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-  };
-}
 
 function createTestLifecycle(): TestLifecycle {
   const listeners = new Set<(state: LifecycleState) => void>();

@@ -1,7 +1,11 @@
-import type { CoreServices } from '../coreServices';
-import type { PhotoServices } from '../photos/photoServices';
+import type { Clock } from '../coreServices';
+import type { PhotoStore } from '../photos/photoStore';
+import type { StorageServices } from '../startup/storageServices';
 
-export type BackupServices = CoreServices & Pick<PhotoServices, 'photoStore'>;
+export interface BackupServices extends StorageServices {
+  clock: Clock;
+  photoStore: PhotoStore;
+}
 
 export interface PhotoProgress {
   doneCount: number;

@@ -8,10 +8,10 @@ import {
 import { hasNewerSchema, migrateDatabase } from '../../database/migrateDatabase';
 import type { SqlConnection } from '../../database/sqlConnection';
 import type { LocalDate } from '../../domain/time/localDate';
-import type { CoreServices } from '../coreServices';
 import { isDiskFullError, matchesErrorChain } from '../describeSaveError';
 import { BACKUP_FILE_NAME } from '../startup/fileNames';
 import { isCorruptionError } from '../startup/startupFault';
+import type { StorageServices } from '../startup/storageServices';
 
 /** SQLCipher 4's page size. A backup is a whole number of pages. */
 const PAGE_BYTE_COUNT = 4096;
@@ -56,7 +56,7 @@ function readManifest(connection: SqlConnection): BackupManifest {
 
 /** Runs `read` on a temporary copy of the backup, migrated to this release's schema. */
 export async function readBackup<Result>(
-  { databaseFiles }: CoreServices,
+  { databaseFiles }: StorageServices,
   { uri, passphrase }: BackupSource,
   read: (connection: SqlConnection, manifest: BackupManifest) => Result | Promise<Result>,
 ): Promise<Result> {
@@ -82,7 +82,7 @@ export interface BackupSummary {
 }
 
 export function inspectBackup(
-  services: CoreServices,
+  services: StorageServices,
   source: BackupSource,
 ): Promise<BackupSummary> {
   return readBackup(services, source, (connection, { createdAt }) => {

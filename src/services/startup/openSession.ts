@@ -3,11 +3,11 @@ import { hasNewerSchema, migrateDatabase } from '../../database/migrateDatabase'
 import type { SqlConnection } from '../../database/sqlConnection';
 import type { Settings } from '../../domain/settings/settings';
 import { finishCommittedRestore } from '../backup/stagedRestore';
-import type { CoreServices } from '../coreServices';
 import { loadSettings } from '../settingsStorage';
 import { createDatabaseKey, DATABASE_KEY_NAME } from './databaseKey';
 import { JOURNAL_FILE_NAME } from './fileNames';
 import { StartupError } from './startupFault';
+import type { StorageServices } from './storageServices';
 
 export interface Session {
   journal: Journal;
@@ -15,7 +15,7 @@ export interface Session {
 }
 
 /** A key is generated only when no journal exists, because it replaces any stored one. */
-async function loadOrCreateKey(services: CoreServices, hasJournal: boolean): Promise<string> {
+async function loadOrCreateKey(services: StorageServices, hasJournal: boolean): Promise<string> {
   const keyPromise = hasJournal
     ? services.secretStorage.getItem(DATABASE_KEY_NAME)
     : createDatabaseKey(services, DATABASE_KEY_NAME);
@@ -35,7 +35,7 @@ async function prepareJournal(connection: SqlConnection): Promise<void> {
 }
 
 /** Opens the journal, creating it on a first launch. `classifyFault` diagnoses a rejection. */
-export async function openSession(services: CoreServices): Promise<Session> {
+export async function openSession(services: StorageServices): Promise<Session> {
   await finishCommittedRestore(services);
   const hasJournal = services.databaseFiles.exists(JOURNAL_FILE_NAME);
   const settings = await loadSettings(services, hasJournal);

@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '../../src/services/coreServices';
+
+export type MemoryStorage = KeyValueStorage & { items: Map<string, string> };
+
+export function createMemoryStorage(): MemoryStorage {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
