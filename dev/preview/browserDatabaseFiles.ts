@@ -82,10 +82,15 @@ export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
       const connection = openFile(fileName);
       const checksum = computeChecksum(passphrase);
       if (!files.has(fileName)) connection.execute(`PRAGMA user_version = ${checksum}`, []);
-      if (connection.execute('PRAGMA user_version', []).rows[0]?.[0] !== checksum) {
-        throw new Error('file is not a database');
-      }
-      return connection;
+      return {
+        ...connection,
+        execute(sql, params) {
+          if (connection.execute('PRAGMA user_version', []).rows[0]?.[0] !== checksum) {
+            throw new Error('file is not a database');
+          }
+          return connection.execute(sql, params);
+        },
+      };
     },
     delete: deleteFile,
     rename(fileName, newFileName) {

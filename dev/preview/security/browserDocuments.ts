@@ -21,7 +21,9 @@ function chooseFile(): Promise<File | null> {
 
 async function downloadFile(fileName: string, url: string): Promise<void> {
   await simulateCall('share');
-  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+  // The preview's report is HTML, because a browser cannot print to a file.
+  const download = url.startsWith('data:text/html') ? `${fileName}.html` : fileName;
+  Object.assign(document.createElement('a'), { href: url, download }).click();
 }
 
 /** The browser's file chooser stands in for the picker, and a download for the share sheet. */

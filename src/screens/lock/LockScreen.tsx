@@ -81,6 +81,6 @@ export function LockScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  hero: { flexGrow: 1, padding: SPACING.xl },
+  hero: { flexGrow: 1, paddingVertical: SPACING.xl },
   title: { marginTop: SPACING.md },
 });

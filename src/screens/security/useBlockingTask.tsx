@@ -1,5 +1,6 @@
 import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { LoadingState } from '../../components/LoadingState';
 import { useOverlayRegistry } from '../../components/overlays/OverlayHost';
 import { Scrim } from '../../components/overlays/Scrim';
@@ -23,10 +24,13 @@ function ProgressDialog({ title, progress }: ProgressDialogProps): ReactElement 
     <View style={styles.layer}>
       <Scrim onDismiss={() => undefined} />
       <View role="dialog" aria-label={title} aria-modal style={styles.dialog}>
-        <LoadingState message={`${title}\n${detail}`}>
+        <LoadingState message={title}>
           {progress && (
             <ProgressBar label="Photos" value={progress.doneCount} max={progress.totalCount} />
           )}
+          <AppText variant="caption" color="muted" isCentered>
+            {detail}
+          </AppText>
         </LoadingState>
       </View>
     </View>

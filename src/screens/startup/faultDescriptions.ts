@@ -19,13 +19,13 @@ export const FAULT_DESCRIPTIONS: Record<StartupFault, FaultDescription> = {
     tone: 'warning',
     title: 'Your journal’s key is missing',
     message:
-      'The journal is encrypted, and its key is no longer on this phone. That can happen after a move to a new phone or a reset of its security settings. A backup file brings your records back.',
+      'The key that decrypts your journal is no longer on this phone, which a security reset can cause. A backup file brings your records back.',
     actions: ['restore', 'retry', 'erase'],
   },
   unreadableKeychain: {
     icon: 'lock-closed',
     tone: 'warning',
-    title: 'Your phone did not release the key',
+    title: 'Secure storage is unavailable',
     message:
       'Ampoule could not reach the secure storage that holds your journal’s key. Nothing was changed. Unlock your phone and try again, or restart it.',
     actions: ['retry', 'restore'],

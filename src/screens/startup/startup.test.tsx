@@ -27,7 +27,7 @@ function findHome() {
 
 test.each([
   ['missingKey', 'Your journal’s key is missing', true],
-  ['unreadableKeychain', 'Your phone did not release the key', false],
+  ['unreadableKeychain', 'Secure storage is unavailable', false],
   ['corruptDatabase', 'Your journal is damaged', true],
   ['failedMigration', 'Your journal could not be upgraded', true],
   ['newerDatabase', 'Ampoule needs an update', true],

@@ -1,7 +1,7 @@
 import { createBackupTables, insertBackupPhoto } from '../../database/backupTables';
 import type { Journal } from '../../database/journal';
 import { migrateDatabase } from '../../database/migrateDatabase';
-import { listReferencedPhotoNames } from '../../database/listReferencedPhotoNames';
+import { listReferencedFileNames } from '../../database/photosRepository';
 import type { SqlConnection } from '../../database/sqlConnection';
 import { copyTables } from '../../database/tables';
 import type { Settings } from '../../domain/settings/settings';
@@ -32,7 +32,7 @@ async function writeBackup(
   copyTables(journal.connection, backup);
   createBackupTables(backup, { createdAt, settingsJson: JSON.stringify(settings) });
 
-  const fileNames = listReferencedPhotoNames(journal.database);
+  const fileNames = [...new Set(listReferencedFileNames(journal.database))];
   let skippedPhotoCount = 0;
   for (const [index, fileName] of fileNames.entries()) {
     onProgress?.({ doneCount: index, totalCount: fileNames.length });

@@ -21,9 +21,15 @@ export class StartupError extends Error {
   }
 }
 
-/** SQLCipher reports a wrong key and a damaged first page alike. */
+/**
+ * SQLCipher reports a wrong key and a damaged first page alike. Once another page has failed its
+ * HMAC, it answers the connection's later reads with "out of memory".
+ */
+const CORRUPTION_PATTERN =
+  /file is not a database|disk image is malformed|Error code .: out of memory/;
+
 export function isCorruptionError(error: unknown): boolean {
-  return matchesErrorChain(error, /file is not a database|disk image is malformed/);
+  return matchesErrorChain(error, CORRUPTION_PATTERN);
 }
 
 /** A full disk or a damaged file is the more specific diagnosis, whichever step it interrupts. */

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, renameSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
-import { listReferencedPhotoNames } from '../../../src/database/listReferencedPhotoNames';
+import { listReferencedFileNames } from '../../../src/database/photosRepository';
 import { insertRecords } from '../../../src/database/records';
 import { progressPhotos } from '../../../src/database/schema/photos';
 import type { SqlConnection, SqlValue } from '../../../src/database/sqlConnection';
@@ -91,7 +91,7 @@ interface JournalDump {
 export function dumpJournal(services: TestServices): Promise<JournalDump> {
   return withSession(services, async ({ journal }) => {
     const photos: JournalDump['photos'] = {};
-    for (const fileName of listReferencedPhotoNames(journal.database)) {
+    for (const fileName of listReferencedFileNames(journal.database)) {
       for (const variant of ['full', 'thumbnail'] as const) {
         photos[`${fileName}.${variant}`] = await services.photoStore.readDataUri(fileName, variant);
       }
