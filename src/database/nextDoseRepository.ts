@@ -19,7 +19,7 @@ export interface NextDoses {
   due: ProductOccurrence[];
   /** Today's occurrences that are taken or skipped. */
   closed: ProductOccurrence[];
-  /** The first open occurrence from today on. */
+  /** The first of `due`, or else the first upcoming occurrence. */
   next: ProductOccurrence | null;
   siteUses: SiteUses;
 }
@@ -30,12 +30,13 @@ export function getNextDoses(database: Database, now: Timestamp): NextDoses {
   const closed = listOccurrencesInRange(database, { from: today, to: today }, today).filter(
     ({ status }) => status !== 'due',
   );
+  const due = joinProducts(products, listDueOccurrences(database, now));
   return {
     products,
     hasSchedules: listSchedules(database).length > 0,
-    due: joinProducts(products, listDueOccurrences(database, now)),
+    due,
     closed: joinProducts(products, closed),
-    next: joinProducts(products, listOpenOccurrences(database, today, 1))[0] ?? null,
+    next: due[0] ?? joinProducts(products, listOpenOccurrences(database, today, 1))[0] ?? null,
     siteUses: getLastSiteUses(database),
   };
 }

@@ -14,7 +14,7 @@ const DEFAULT_TIME = '09:00';
 const MAX_INTERVAL_DAYS = 365;
 const MAX_CYCLE_WEEKS = 52;
 const INTERVAL_MESSAGE = `Enter whole or half days, from 1 to ${MAX_INTERVAL_DAYS}.`;
-const WEEKS_MESSAGE = `Enter whole weeks, from 1 to ${MAX_CYCLE_WEEKS}.`;
+const WEEKS_MESSAGE = `Enter 1 to ${MAX_CYCLE_WEEKS} whole weeks.`;
 
 export interface ScheduleFormValues {
   productId: string | null;

@@ -64,7 +64,7 @@ export function AdherenceCard({ occurrences }: { occurrences: Occurrence[] }): R
         <>
           <ValueText
             value={`${formatNumber(ratio * 100)}%`}
-            suffix={`${takenCount} of ${formatCount(totalCount, 'dose')}`}
+            suffix={`of ${formatCount(totalCount, 'dose')} taken`}
           />
           <DayStrip occurrences={occurrences} />
           <Row gap="none" isWrapping style={{ columnGap: SPACING.lg }}>

@@ -42,12 +42,19 @@ export function NextDoseCard(): ReactElement {
   const nextDoses = useJournalQuery(getNextDoses, useCurrentMinute());
   const { logOccurrence, skipOccurrence } = useDoseActions();
   const openDoseForm = useOpenDoseForm();
-  const { products, due, closed, next, siteUses } = nextDoses;
-  const occurrence = due[0] ?? next;
+  const { products, due, closed, next: occurrence, siteUses } = nextDoses;
   if (products.length === 0) return <FirstProductCard />;
   if (occurrence === null) return <UnscheduledCard {...nextDoses} />;
 
   const { product, status } = occurrence;
+  const nameAndDose = (
+    <>
+      <AppText variant="heading" numberOfLines={2}>
+        {product.name}
+      </AppText>
+      <ValueText {...formatDoseParts(formatter, occurrence)} variant="valueHero" />
+    </>
+  );
   return (
     <ModuleCard
       label="Next dose"
@@ -56,15 +63,16 @@ export function NextDoseCard(): ReactElement {
       onPress={() => navigation.navigate('Schedules')}
     >
       <DoseSummary siteUses={siteUses} showsSites={needsSite(product)}>
-        <Touchable
-          aria-label={`${product.name}, ${formatDose(formatter, occurrence)}, open the dose form`}
-          onPress={() => openDoseForm(occurrence)}
-        >
-          <AppText variant="heading" numberOfLines={2}>
-            {product.name}
-          </AppText>
-          <ValueText {...formatDoseParts(formatter, occurrence)} variant="valueHero" />
-        </Touchable>
+        {status === 'upcoming' ? (
+          nameAndDose
+        ) : (
+          <Touchable
+            aria-label={`${product.name}, ${formatDose(formatter, occurrence)}, open the dose form`}
+            onPress={() => openDoseForm(occurrence)}
+          >
+            {nameAndDose}
+          </Touchable>
+        )}
       </DoseSummary>
       {status === 'upcoming' ? (
         <Row justify="space-between">

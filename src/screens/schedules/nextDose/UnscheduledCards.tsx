@@ -11,6 +11,11 @@ import { BodyThumbnail } from '../../doses/bodyMap/BodyThumbnail';
 import { DoseSummary, FIGURE_HEIGHT } from './DoseSummary';
 import { TodayRows } from './TodayRows';
 
+const SAMPLE_MARKERS = (['abd_ul', 'thigh_l', 'thigh_r'] as const).map((siteCode) => ({
+  siteCode,
+  tone: 'muted' as const,
+}));
+
 export function FirstProductCard(): ReactElement {
   const navigation = useNavigation();
   return (
@@ -22,7 +27,7 @@ export function FirstProductCard(): ReactElement {
             Add a product and Ampoule counts your stock, reminds you and rotates your sites.
           </AppText>
         </Stack>
-        <BodyThumbnail markers={[]} height={FIGURE_HEIGHT} />
+        <BodyThumbnail markers={SAMPLE_MARKERS} height={FIGURE_HEIGHT} />
       </Row>
       <Button
         label="Add first product"
@@ -55,14 +60,14 @@ export function UnscheduledCard({
           </AppText>
         </Stack>
       </DoseSummary>
-      <Row>
+      <Row align="stretch">
         <Button
           label={hasSchedules ? 'Schedules' : 'Add schedule'}
           variant="primary"
           isFlexible
           onPress={hasSchedules ? openSchedules : () => navigation.navigate('ScheduleForm', {})}
         />
-        <Button label="Log a dose" onPress={() => navigation.navigate('DoseForm', {})} />
+        <Button label="Log a dose" isCompact onPress={() => navigation.navigate('DoseForm', {})} />
       </Row>
       <TodayRows due={[]} closed={closed} siteUses={siteUses} />
     </ModuleCard>
