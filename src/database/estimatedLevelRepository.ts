@@ -16,7 +16,7 @@ import type { Product } from './schema/doses';
 
 export type ProductWithHalfLife = Product & { halfLifeHours: number };
 
-export interface ProductLevel extends EstimatedLevel {
+interface ProductLevel extends EstimatedLevel {
   /** The logged doses that are left out because they do not convert to the product's unit. */
   omittedDoseCount: number;
 }
