@@ -61,6 +61,10 @@ test('assistant: a conversation', async ({ page }) => {
   await pressButton(page, 'Allow and continue');
   await getVisibleText(page, 'This is a sample reply.').waitFor();
   await captureScreen(page, 'conversation');
+  for (const question of ['Where are they made?', 'How long are they?']) {
+    await fillField(page, 'Your question', question);
+    await pressButton(page, 'Send');
+  }
   await fillField(page, 'Your question', 'How are they broken down? [model-overloaded]');
   await pressButton(page, 'Send');
   await captureScreen(page, 'conversation-failed');
@@ -68,6 +72,8 @@ test('assistant: a conversation', async ({ page }) => {
   await captureScreen(page, 'assistant');
   await openAssistant(page, { entitlement: 'expired' });
   await captureScreen(page, 'assistant-expired');
+  await pressButton(page, /^What is a peptide/);
+  await captureScreen(page, 'conversation-expired');
 });
 
 test('assistant: waiting', async ({ page }) => {

@@ -43,5 +43,5 @@ export function describeTerms(offer: Offer, formatTrialEnd: (dayCount: number) =
     offer.trialDayCount === null
       ? price
       : `Free until ${formatTrialEnd(offer.trialDayCount)}, then ${price}`;
-  return `${charge}. Renews automatically unless you cancel in your store account at least a day before.`;
+  return `${charge}. Renews automatically until you cancel in your store account.`;
 }

@@ -21,8 +21,8 @@ const FACTS: { icon: IconName; title: string; detail: string }[] = [
   },
   {
     icon: 'lock-closed',
-    title: 'Never your journal',
-    detail: 'Your sign-in proves your subscription to our server and is not passed on.',
+    title: 'Nothing else',
+    detail: 'No journal entries. Your sign-in goes only to our server, to check your subscription.',
   },
 ];
 
@@ -32,8 +32,8 @@ export function ConsentSheet({ onClose }: { onClose(isAllowed: boolean): void })
   return (
     <SheetPanel title="What gets sent" onClose={() => onClose(false)}>
       <AppText color="secondary">
-        The scanner and the assistant use an outside AI service. Our server passes these on and
-        keeps no copy.
+        The scanner and the assistant use an outside AI service. Our server passes it only the
+        following, and keeps no copy.
       </AppText>
       {FACTS.map(({ icon, title, detail }) => (
         <Row key={title} gap="md" align="flex-start">

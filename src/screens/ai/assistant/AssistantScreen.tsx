@@ -48,9 +48,7 @@ export function AssistantScreen({ navigation }: RouteProps<'Assistant'>): ReactE
             </>
           }
           emptyState={
-            <AppText color="secondary">
-              Your conversations appear here and stay on this phone.
-            </AppText>
+            <AppText color="secondary">None yet. They are kept only on this phone.</AppText>
           }
         />
       </FixedScreen>

@@ -57,6 +57,7 @@ export function Composer({ draft, isWaiting = false }: ComposerProps): ReactElem
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={1.5}
           multiline
+          numberOfLines={draft.text === '' ? 1 : undefined}
           value={draft.text}
           onChangeText={draft.setText}
           style={styles.input}

@@ -45,20 +45,17 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
           }}
         />
       }
-      footer={
-        <>
-          {canRetry && (
-            <Notice
-              tone={errorMessage ? 'danger' : 'accent'}
-              message={errorMessage ?? 'Your last question has no answer yet.'}
-              action={{ label: 'Retry', onPress: requestReply }}
-            />
-          )}
-          <Composer draft={draft} isWaiting={isPending} />
-        </>
-      }
+      footer={<Composer draft={draft} isWaiting={isPending} />}
     >
-      <MessageList messages={messages} isReplyPending={isPending} onStartReached={loadMore} />
+      <MessageList messages={messages} isReplyPending={isPending} onStartReached={loadMore}>
+        {canRetry && (
+          <Notice
+            tone={errorMessage ? 'danger' : 'accent'}
+            message={errorMessage ?? 'This question has no answer yet.'}
+            action={{ label: 'Retry', onPress: requestReply }}
+          />
+        )}
+      </MessageList>
     </FixedScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Stack';
@@ -13,6 +13,8 @@ interface MessageListProps {
   messages: ChatMessage[];
   isReplyPending: boolean;
   onStartReached(): void;
+  /** Shown below the last message while no reply is pending. */
+  children: ReactNode;
 }
 
 function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
@@ -47,6 +49,7 @@ export function MessageList({
   messages,
   isReplyPending,
   onStartReached,
+  children,
 }: MessageListProps): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
@@ -68,7 +71,9 @@ export function MessageList({
       renderItem={({ item }) => <MessageBubble message={item} />}
       initialScrollIndex={Math.max(0, lastQuestionIndex)}
       onStartReached={onStartReached}
-      ListFooterComponent={isReplyPending ? <PendingBubble /> : null}
+      ListFooterComponent={
+        isReplyPending ? <PendingBubble /> : <View style={styles.footer}>{children}</View>
+      }
       keyboardDismissMode="on-drag"
       tabIndex={0}
       contentContainerStyle={styles.content}
@@ -96,5 +101,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: 6 },
   pending: { alignSelf: 'flex-start' },
 }));

@@ -6,12 +6,11 @@ import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/overlays/Sheet';
 import { Row, Stack } from '../../../components/Stack';
 import type { MealItem } from '../../../domain/food/nutrients';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/layout';
-import { ItemForm } from './ItemForm';
+import { ItemSheet } from './ItemSheet';
 
 interface ItemsCardProps {
   items: MealItem[];
@@ -59,16 +58,12 @@ export function ItemsCard({ items, error, onChange }: ItemsCardProps): ReactElem
         </Stack>
       </ListCard>
       {editedIndex !== null && (
-        <Sheet
-          title={editedIndex < items.length ? 'Edit food' : 'Add a food'}
+        <ItemSheet
+          item={items[editedIndex] ?? null}
+          onDone={(item) => replaceItem(editedIndex, [item])}
+          onRemove={() => replaceItem(editedIndex, [])}
           onClose={() => setEditedIndex(null)}
-        >
-          <ItemForm
-            item={items[editedIndex] ?? null}
-            onDone={(item) => replaceItem(editedIndex, [item])}
-            onRemove={() => replaceItem(editedIndex, [])}
-          />
-        </Sheet>
+        />
       )}
     </>
   );

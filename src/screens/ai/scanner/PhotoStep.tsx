@@ -33,8 +33,7 @@ export function PhotoStep({ onPicked, onEnterManually }: PhotoStepProps): ReactE
             Start with a photo
           </AppText>
           <AppText color="secondary" isCentered>
-            Show the whole plate, from above, in good light. You check every item before it is
-            saved.
+            Show the whole plate from above. You can correct everything before you save.
           </AppText>
         </Stack>
         <Button

@@ -130,6 +130,15 @@ describe('review', () => {
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('20');
   });
 
+  test('closing an edited food asks first', async () => {
+    await openReview();
+    await pressControl(/^Grilled chicken/);
+    await fillField('Weight', '75');
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('75');
+  });
+
   test('the portion changes the total at once', async () => {
     await openReview();
     await pressControl('2×');
