@@ -23,7 +23,7 @@ export function OfferPicker({ offers, selectedId, onSelect }: OfferPickerProps):
         const isSelected = offer.id === selectedId;
         const [title, detail] =
           offer.id === 'yearly'
-            ? ['Yearly', `${formatMonthlyPrice(offer, languageTag)} a month, billed yearly`]
+            ? ['Yearly', `${formatMonthlyPrice(offer, languageTag)} a month`]
             : ['Monthly', 'Billed monthly'];
         return (
           <Touchable

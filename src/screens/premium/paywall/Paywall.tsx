@@ -49,6 +49,12 @@ export function Paywall(): ReactElement {
         </Stack>
         <StatusNotice />
         <FeatureList />
+        {Array.isArray(offers) && (
+          <OfferPicker offers={offers} selectedId={offer?.id} onSelect={setSelectedId} />
+        )}
+      </ScrollView>
+      <Stack gap="sm" style={[styles.footer, { paddingBottom: bottomInset + SPACING.xs }]}>
+        {notice && <Notice {...notice} />}
         {offers === 'loading' && <LoadingState message="Getting prices from the store" />}
         {offers === 'failed' && (
           <Notice
@@ -57,12 +63,6 @@ export function Paywall(): ReactElement {
             action={{ label: 'Retry', onPress: reloadOffers }}
           />
         )}
-        {Array.isArray(offers) && (
-          <OfferPicker offers={offers} selectedId={offer?.id} onSelect={setSelectedId} />
-        )}
-      </ScrollView>
-      <Stack gap="sm" style={[styles.footer, { paddingBottom: bottomInset + SPACING.xs }]}>
-        {notice && <Notice {...notice} />}
         {offer && (
           <>
             <Button
