@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFailureTrigger } from '../../dev/functions/sampleTriggers';
 import { createAccount } from '../support/accountActions';
 import { chooseMealPhoto } from '../support/mealPhotos';
 import { expect, test } from '../support/test';
@@ -53,4 +54,16 @@ test('a user without an account causes no request, even on the paywall', async (
     (url) => url.startsWith('http') && !url.startsWith(`${baseURL}/`),
   );
   expect(remoteUrls).toEqual([]);
+});
+
+test('Retry scrolls into view at the end of a long conversation', async ({ page }) => {
+  await openPreview(page, { demo: 0, entitlement: 'active' });
+  await openModule(page, 'Assistant');
+  await pressButton(page, 'What is a peptide?');
+  await pressButton(page, 'Allow and continue');
+  for (const question of ['Second', 'Third', createFailureTrigger('model-overloaded')]) {
+    await fillField(page, 'Your question', question);
+    await pressButton(page, 'Send');
+  }
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 });
 });

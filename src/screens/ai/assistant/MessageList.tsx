@@ -54,13 +54,15 @@ export function MessageList({
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const lastQuestionIndex = messages.findLastIndex(({ role }) => role === 'user');
-  const lastMessageId = messages.at(-1)?.id;
-  const scrollToLastQuestion = useEffectEvent(() => {
-    if (lastQuestionIndex > 0) void listRef.current?.scrollToIndex({ index: lastQuestionIndex });
-  });
+  const lastMessage = messages.at(-1);
 
-  // The last question goes to the top, so that a long reply is read from its start.
-  useEffect(() => scrollToLastQuestion(), [lastMessageId, isReplyPending]);
+  // A reply is shown from its start; an unanswered question is shown with the footer below it.
+  const scrollToLatest = useEffectEvent(() => {
+    if (lastMessage?.role === 'user') listRef.current?.scrollToEnd({ animated: false });
+    else if (lastQuestionIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: lastQuestionIndex });
+  });
+  useEffect(() => scrollToLatest(), [lastMessage?.id, isReplyPending]);
 
   return (
     <FlashList
