@@ -1,6 +1,6 @@
 const WINDOW_MS = 60_000;
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one call and returns whether `uid` is still within its limit. */
   tryAcquire(uid: string, now: number): boolean;
 }

@@ -15,7 +15,7 @@ interface MemoryAccount extends Credentials {
   purchase: Purchase | null;
 }
 
-export interface MemoryBackend extends Backend {
+interface MemoryBackend extends Backend {
   /** Signs in as `TEST_LOGIN` without a request. */
   startTestSession(): void;
 }

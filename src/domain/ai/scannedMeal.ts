@@ -6,7 +6,7 @@ import type { Timestamp } from '../time/timestamp';
 
 const NAMED_ITEM_COUNT = 2;
 
-export interface ScannedMealFields {
+interface ScannedMealFields {
   /** Blank for the name that `suggestMealName` gives. */
   name: string;
   timestamp: Timestamp;
