@@ -170,6 +170,14 @@ describe('site', () => {
     expect(findLastInjection(database, null).siteCode).toBe('glute_r');
   });
 
+  test('an edit keeps a site that the form does not show', async () => {
+    const { database } = await renderWithProduct({ form: 'capsule' }, seedInjection);
+    await openDoseHistory();
+    await pressControl(/^BPC-157, 09:00/);
+    await pressControl('Save dose');
+    expect(findLastInjection(database, null).siteCode).toBe('thigh_l');
+  });
+
   test('an edited dose is not warned about its own site', async () => {
     await renderWithProduct({}, seedInjection);
     await openDoseHistory();

@@ -77,7 +77,9 @@ export function useDoseForm(source: DoseFormSource): DoseFormState {
       : 0;
     if (manualDeduction === null) return null;
 
-    const siteCode = needsSite(product) ? values.siteCode : null;
+    // A saved dose keeps its site even if its product has since become a capsule.
+    const keepsSite = needsSite(product) || injection?.productId === product.id;
+    const siteCode = keepsSite ? values.siteCode : null;
     const dose = { ...values, id: injectionId, siteCode };
     const plan = journal.write((database) => {
       const link = findScheduleLink(database, dose, params);
