@@ -1,6 +1,6 @@
 import { createTestJournal } from '../../test/support/createTestJournal';
 import { seedInjection, seedProduct, VIAL } from '../../test/support/doseFixtures';
-import { seedSchedule } from '../../test/support/scheduleFixtures';
+import { DAILY, seedSchedule } from '../../test/support/scheduleFixtures';
 import { findPrefillDose, findScheduleLink } from './doseEntryRepository';
 
 const NOW = { at: 0, localDate: '2027-01-11', localTime: '10:00' };
@@ -20,7 +20,7 @@ test('before any dose, the next scheduled one is the prefill', () => {
 });
 
 describe('the schedule link', () => {
-  beforeEach(() => seedSchedule(database));
+  beforeEach(() => seedSchedule(database, { recurrence: DAILY, time: '09:00' }));
 
   test('of a new dose is the requested occurrence rather than the nearest', () => {
     const tomorrow = { ...TODAY, scheduledFor: '2027-01-12T09:00' };
