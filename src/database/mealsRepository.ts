@@ -9,7 +9,7 @@ import { meals, type Meal } from './schema/food';
 /** Bounds the cost of `listRememberedMeals`, whatever the length of the journal. */
 const REMEMBERED_ROW_LIMIT = 1000;
 
-export interface DailyNutrition extends Nutrients {
+interface DailyNutrition extends Nutrients {
   localDate: LocalDate;
 }
 

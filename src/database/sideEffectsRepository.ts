@@ -1,13 +1,8 @@
-import { count, sql } from 'drizzle-orm';
-import type { DateRange, LocalDate } from '../domain/time/localDate';
+import { sql } from 'drizzle-orm';
+import type { DateRange } from '../domain/time/localDate';
 import type { Database } from './database';
 import { deleteRecord, findRecord, isInRange, orderNewestFirst, upsertRecord } from './records';
 import { sideEffects, type SideEffect } from './schema/sideEffects';
-
-export interface DailySymptomCount {
-  localDate: LocalDate;
-  count: number;
-}
 
 export function findSideEffect(database: Database, id: string): SideEffect | null {
   return findRecord(database, sideEffects, id);
@@ -37,17 +32,6 @@ export function listSideEffectsInRange(database: Database, range: DateRange): Si
     .from(sideEffects)
     .where(isInRange(sideEffects, range))
     .orderBy(sideEffects.localDate, sideEffects.at)
-    .all();
-}
-
-/** Oldest first. A day without side effects has no row. */
-export function listDailySymptomCounts(database: Database, range: DateRange): DailySymptomCount[] {
-  return database
-    .select({ localDate: sideEffects.localDate, count: count() })
-    .from(sideEffects)
-    .where(isInRange(sideEffects, range))
-    .groupBy(sideEffects.localDate)
-    .orderBy(sideEffects.localDate)
     .all();
 }
 

@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { deleteRecord, findRecord, isInRange, upsertRecord } from './records';
 import { waterLogs, type WaterLog } from './schema/food';
 
-export interface DailyWater {
+interface DailyWater {
   localDate: LocalDate;
   ml: number;
 }

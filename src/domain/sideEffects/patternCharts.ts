@@ -58,7 +58,11 @@ export function createTimelineChart(
   return {
     summary: `${entryCountText} and ${formatter.formatCount(doseDates.length, 'dose')} since ${formatter.formatDate(range.from, 'medium')}`,
     xAxis: createDateAxis(range, formatter),
-    yAxis: { formatTick: String, includedValues: [0, 5], minStep: 1 },
+    // The unlabelled 0 keeps severity 1 clear of the dose ticks.
+    yAxis: {
+      formatTick: (severity) => (severity === 0 ? '' : String(severity)),
+      fixedTicks: [0, 1, 2, 3, 4, 5],
+    },
     layers: [
       { type: 'events', positions: doseDates.map(toDayNumber), color: 'accent' },
       { type: 'points', points, color: 'danger' },

@@ -40,7 +40,7 @@ export function NutritionHomeCard(): ReactElement {
         </>
       ) : (
         <>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="muted">
             Calories and macros against your goals.
           </AppText>
           <Button {...button} label="Add first meal" onPress={openForm} />

@@ -30,7 +30,7 @@ export function WaterHomeCard(): ReactElement {
         {hasHistory ? (
           <WaterProgress localDate={today} />
         ) : (
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="muted">
             Your goal is {formatDrink(formatter, goals.waterMl)} a day.
           </AppText>
         )}

@@ -3,40 +3,23 @@ import { Chip } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { getPatternRecords } from '../../../database/patternsRepository';
 import { summarizeSymptoms } from '../../../domain/sideEffects/symptoms';
-import { getTrailingRange } from '../../../domain/time/localDate';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
-import { useToday } from '../../../hooks/useTime';
 import type { RouteProps } from '../../../navigation/routes';
+import { useRangeControl } from '../../trends/useRangeControl';
 import { SymptomPatternCards } from './SymptomPatternCards';
 
-const PERIOD_OPTIONS = [
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 365, label: 'Year' },
-];
+const INITIAL_DAY_COUNT = 90;
 
 export function PatternsScreen({ navigation }: RouteProps<'SideEffectPatterns'>): ReactElement {
-  const [dayCount, setDayCount] = useState(90);
+  const { range, control } = useRangeControl(INITIAL_DAY_COUNT);
   const [chosenSymptom, setChosenSymptom] = useState<string | null>(null);
-  const range = getTrailingRange(useToday(), dayCount);
   const records = useJournalQuery(getPatternRecords, range);
   const summaries = summarizeSymptoms(records.sideEffects);
   const summary = summaries.find(({ symptom }) => symptom === chosenSymptom) ?? summaries[0];
   return (
-    <Screen
-      title="Patterns"
-      toolbar={
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
-      }
-    >
+    <Screen title="Patterns" toolbar={control}>
       {summary ? (
         <>
           <ChipScroller>
