@@ -15,10 +15,10 @@ function describeDay(day: number): string {
   return `${day * 24} to ${(day + 1) * 24} hours after`;
 }
 
-/** Names the day with the highest share, or says that no symptom followed. */
+/** Names the day with the highest count, or says that no symptom followed. */
 export function describePeakDay(formatter: Formatter, byDay: DoseRatio[]): string {
-  const shares = byDay.map(getShare);
-  const peakDay = shares.indexOf(Math.max(...shares));
+  const counts = byDay.map(({ followedCount }) => followedCount);
+  const peakDay = counts.indexOf(Math.max(...counts));
   const peak = byDay[peakDay];
   if (!peak || peak.followedCount === 0) return 'Not logged after any of these doses.';
   return `Most often ${describeDay(peakDay)}: ${formatDoseRatio(formatter, peak)}.`;
