@@ -1,19 +1,20 @@
 import type { DailySeries } from '../domain/charts/dailySeries';
-import type { MetricKind } from '../domain/progress/bodyMetric';
+import type { MetricKind, RatingKind } from '../domain/progress/bodyMetric';
 import type { MarkedDose } from '../domain/progress/doseMarks';
 import { widenForAverage } from '../domain/progress/weightChart';
-import { getTrailingRange, type DateRange, type LocalDate } from '../domain/time/localDate';
+import { getTrailingRange, type DateRange } from '../domain/time/localDate';
 import { findLatestBodyMetric, getMetricSeries } from './bodyMetricsRepository';
 import type { Database } from './database';
 import { listDosedProducts, listMarkedDoses, type DosedProduct } from './doseMarksRepository';
-import { getGoals } from './goalsRepository';
+import { prepareOnce } from './prepareOnce';
+import { goals } from './schema/goals';
 import type { BodyMetric } from './schema/progress';
 import { getSleepDurationSeries, getSleepQualitySeries, listSleepLogs } from './sleepRepository';
 
 /** As the chosen product of the weight chart, this hides the doses. */
 export const NO_PRODUCT_ID = 'none';
 
-export interface MetricTrend {
+interface MetricTrend {
   /** The newest entry of any date. Null until there is one. */
   latest: BodyMetric | null;
   series: DailySeries;
@@ -28,10 +29,23 @@ export interface WeightTrend extends MetricTrend {
 }
 
 export interface SleepTrend {
-  /** The newest wake date. Null until there is a sleep. */
-  latestDate: LocalDate | null;
+  /** Counts a sleep of any date. */
+  hasEntries: boolean;
   durations: DailySeries;
   qualities: DailySeries;
+}
+
+const getTargetQuery = prepareOnce((database) =>
+  database.select({ targetKg: goals.weightTargetKg }).from(goals).prepare(),
+);
+
+export function getRatingTrend(
+  database: Database,
+  kind: RatingKind,
+  range: DateRange,
+): { hasEntries: boolean; series: DailySeries } {
+  const series = getMetricSeries(database, kind, range);
+  return { series, hasEntries: series.length > 0 || findLatestBodyMetric(database, kind) !== null };
 }
 
 export function getMetricTrend(
@@ -56,7 +70,7 @@ export function getWeightTrend(
   const product = products.find(({ id }) => id === productId) ?? defaultProduct ?? null;
   return {
     ...getMetricTrend(database, 'weight', widenForAverage(range)),
-    targetKg: getGoals(database).weightTargetKg,
+    targetKg: getTargetQuery(database).get()?.targetKg ?? null,
     products,
     product,
     doses: product ? listMarkedDoses(database, product.id, range) : [],
@@ -64,9 +78,10 @@ export function getWeightTrend(
 }
 
 export function getSleepTrend(database: Database, range: DateRange): SleepTrend {
+  const durations = getSleepDurationSeries(database, range);
   return {
-    latestDate: listSleepLogs(database, 1)[0]?.localDate ?? null,
-    durations: getSleepDurationSeries(database, range),
+    hasEntries: durations.length > 0 || listSleepLogs(database, 1).length > 0,
+    durations,
     qualities: getSleepQualitySeries(database, range),
   };
 }

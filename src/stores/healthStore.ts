@@ -9,7 +9,7 @@ import type { SettingsStore } from './settingsStore';
 import { readTimestamp } from './timeStore';
 
 /** The outcome of the last attempt. `empty` is also how a refusal looks on iOS. */
-export type HealthStatus = 'idle' | 'syncing' | 'empty' | 'denied' | 'unavailable' | 'failed';
+type HealthStatus = 'idle' | 'syncing' | 'empty' | 'denied' | 'unavailable' | 'failed';
 
 /** None of the actions rejects: a failure becomes the `failed` status. */
 interface HealthState {

@@ -8,7 +8,7 @@ export type DailySeries = Point[];
 const MAX_DAILY_RANGE_DAYS = 45;
 const MAX_WEEKLY_RANGE_DAYS = 400;
 
-export interface BucketedSeries {
+interface BucketedSeries {
   /** The number of days in each bucket. */
   span: number;
   /** The mean of each bucket that has a value. `x` is the bucket's center. */

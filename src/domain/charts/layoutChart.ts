@@ -19,7 +19,7 @@ export interface ChartSize {
   fontSize?: number;
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   /** In drawing order. */
   shapes: Shape[];
   plot: Plot;

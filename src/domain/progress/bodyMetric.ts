@@ -22,12 +22,12 @@ export type MetricKind = z.infer<typeof bodyMetricSchema>['kind'];
 export type RatingKind = Exclude<MetricKind, 'weight'>;
 
 /** `value` is the typed text of a weight, or a rating that is null until chosen. */
-export interface MetricFormValues {
+interface MetricFormValues {
   value: string | number | null;
   timestamp: Timestamp;
 }
 
-export interface MetricFormOutput {
+interface MetricFormOutput {
   value: number;
   timestamp: Timestamp;
 }

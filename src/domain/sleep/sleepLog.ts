@@ -9,7 +9,7 @@ export interface SleepPeriod {
 }
 
 /** The stored form of a sleep. Its own timestamp is the wake time. */
-export interface SleepColumns extends Timestamp {
+interface SleepColumns extends Timestamp {
   bedAt: number;
   bedLocalDate: string;
   bedLocalTime: string;

@@ -5,7 +5,7 @@ import { ListCard } from '../../components/lists/ListCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { getActivitySeries } from '../../database/activityRepository';
-import { getMetricTrend, getSleepTrend, getWeightTrend } from '../../database/trendQueries';
+import { getRatingTrend, getSleepTrend, getWeightTrend } from '../../database/trendQueries';
 import type { MetricKind, RatingKind } from '../../domain/progress/bodyMetric';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { useSetting } from '../../hooks/useSettings';
@@ -28,8 +28,8 @@ export function TrendsScreen(): ReactElement {
   const sleep = useJournalQuery(getSleepTrend, range);
   const steps = useJournalQuery(getActivitySeries, 'steps', range);
   const ratings = {
-    mood: useJournalQuery(getMetricTrend, 'mood', range),
-    energy: useJournalQuery(getMetricTrend, 'energy', range),
+    mood: useJournalQuery(getRatingTrend, 'mood', range),
+    energy: useJournalQuery(getRatingTrend, 'energy', range),
   };
 
   const openMetric = (kind: MetricKind): void => navigate('MetricHistory', { kind, dayCount });
@@ -67,7 +67,7 @@ export function TrendsScreen(): ReactElement {
       ) : (
         renderFirstMetricCard('weight')
       )}
-      {sleep.latestDate ? (
+      {sleep.hasEntries ? (
         <SleepChartCard trend={sleep} range={range} onOpen={openSleep} />
       ) : (
         <FirstEntryCard
@@ -77,7 +77,7 @@ export function TrendsScreen(): ReactElement {
         />
       )}
       {RATING_KINDS.map((kind) =>
-        ratings[kind].latest ? (
+        ratings[kind].hasEntries ? (
           <RatingChartCard
             key={kind}
             scale={kind}

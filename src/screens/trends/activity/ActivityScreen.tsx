@@ -98,6 +98,17 @@ export function ActivityScreen({ navigation, route }: RouteProps<'Activity'>): R
         />
       )}
       <ActivityOverview range={range} />
+      {isConnected && (
+        <ListCard>
+          <ListRow
+            icon="heart"
+            tone="success"
+            title={name}
+            subtitle="Connected"
+            onPress={settingsAction.onPress}
+          />
+        </ListCard>
+      )}
     </>
   );
   return (

@@ -60,22 +60,25 @@ export function RatingButtons({
 
   // On a 320 pt phone, three touch targets overflow evenly into the card's padding.
   return (
-    <Row gap="none" justify="center" isWrapping style={styles.buttons}>
-      {RATING_GROUPS.map((ratings) => (
-        <Row
-          key={ratings[0]}
-          gap="none"
-          style={{ flexGrow: ratings.length, flexBasis: ratings.length * MIN_TOUCH_SIZE }}
-        >
-          {ratings.map(renderButton)}
-        </Row>
-      ))}
+    <Row justify="center" style={styles.container}>
+      <Row gap="none" isWrapping style={styles.buttons}>
+        {RATING_GROUPS.map((ratings) => (
+          <Row
+            key={ratings[0]}
+            gap="none"
+            style={{ flexGrow: ratings.length, flexBasis: ratings.length * MIN_TOUCH_SIZE }}
+          >
+            {ratings.map(renderButton)}
+          </Row>
+        ))}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
+  buttons: { flex: 1, minWidth: 3 * MIN_TOUCH_SIZE },
+  container: {
     marginTop: 'auto',
     marginBottom: -FACE_INSET,
     marginHorizontal: -FACE_INSET,

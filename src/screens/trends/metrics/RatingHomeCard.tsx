@@ -56,9 +56,7 @@ function RatingHomeCard({ kind }: { kind: RatingKind }): ReactElement {
       <Stack gap="none" accessible>
         <AppText variant="heading">{getRatingLabel(kind, latest.value)}</AppText>
         <AppText variant="caption" color="muted">
-          {isToday
-            ? `Today, ${formatTime(latest.localTime)}`
-            : `${formatDay(latest.localDate, today)} · and today?`}
+          {isToday ? `Today, ${formatTime(latest.localTime)}` : formatDay(latest.localDate, today)}
         </AppText>
       </Stack>
       <RatingButtons

@@ -110,3 +110,9 @@ test('a tap on the weight chart reads the nearest entry', async () => {
   fireEvent.press(screen.getByTestId('chart-readout'));
   expect(within(chart).getByText('90.0 kg')).toBeOnTheScreen();
 });
+
+test('a mood from before the period gives an empty chart, not the first-entry card', async () => {
+  await renderApp({ seed: (database) => seedMetrics(database, 'mood', { '2026-06-01': 3 }) });
+  await pressControl('Trends', /tab/);
+  expect(screen.getByRole('img', { name: 'Mood: no entries in this period.' })).toBeOnTheScreen();
+});
