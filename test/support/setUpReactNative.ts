@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Timers advance only while a test waits, so that no animation updates a view outside act().
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(

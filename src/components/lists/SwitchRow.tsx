@@ -16,6 +16,7 @@ export function SwitchRow({ value, isDisabled, onChange, ...row }: SwitchRowProp
       {...row}
       trailing={
         <Switch
+          accessible
           aria-label={row.title}
           value={value}
           disabled={isDisabled}

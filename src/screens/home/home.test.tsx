@@ -4,7 +4,6 @@ import { renderApp } from '../../../test/support/renderApp';
 import { backgroundApp } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../domain/time/localDate';
 
-afterEach(() => jest.useRealTimers());
 
 test('Home shows the new day when the app returns to the foreground', async () => {
   const { services } = await renderApp();
@@ -13,7 +12,6 @@ test('Home shows the new day when the app returns to the foreground', async () =
 });
 
 test('Home shows the new day when the app stays open past midnight', async () => {
-  jest.useFakeTimers();
   const services = createTestServices();
   services.clock.setTime('2027-01-11T22:59:30Z');
   await renderApp({ services });
