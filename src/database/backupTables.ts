@@ -10,7 +10,7 @@ export interface BackupManifest {
   settingsJson: string;
 }
 
-export interface BackupPhoto {
+interface BackupPhoto {
   full: Uint8Array;
   thumbnail: Uint8Array;
 }
