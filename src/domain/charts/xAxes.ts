@@ -1,7 +1,11 @@
 import { scaleLinear } from 'd3-scale';
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
 import type { DateStyle, Formatter } from '../format/formatter';
-import { fromDayNumber, toDayNumber, type DateRange } from '../time/localDate';
+import { fromDayNumber, MS_PER_DAY, toDayNumber, type DateRange } from '../time/localDate';
 import type { Interval, Tick, XAxis } from './chartDescription';
+
+dayjs.extend(utc);
 
 const MAX_WEEKDAY_SPAN = 6;
 const MAX_DATE_SPAN = 150;
@@ -25,22 +29,16 @@ function thinIntegers(first: number, last: number, maxCount: number): number[] {
   return Array.from({ length: count }, (_, index) => last - (count - 1 - index) * step);
 }
 
-function toMonthNumber(localDate: string): number {
-  return Number(localDate.slice(0, 4)) * 12 + Number(localDate.slice(5, 7)) - 1;
-}
-
 /** The day numbers of month starts in `range`, at a step that divides the year. */
 function listMonthStarts({ from, to }: DateRange, maxCount: number): number[] {
-  const firstMonth = toMonthNumber(from) + (from.endsWith('-01') ? 0 : 1);
-  const monthCount = toMonthNumber(to) - firstMonth + 1;
+  const firstMonth = dayjs.utc(from).subtract(1, 'day').startOf('month').add(1, 'month');
+  const monthCount = dayjs.utc(to).diff(firstMonth, 'month') + 1;
   const minStep = monthCount / maxCount;
   const step = MONTH_STEPS.find((months) => months >= minStep) ?? Math.ceil(minStep / 12) * 12;
-  return Array.from({ length: monthCount }, (_, index) => firstMonth + index)
-    .filter((month) => month % step === 0)
-    .map((month) => {
-      const monthOfYear = String((month % 12) + 1).padStart(2, '0');
-      return toDayNumber(`${Math.floor(month / 12)}-${monthOfYear}-01`);
-    });
+  const firstMonthNumber = firstMonth.year() * 12 + firstMonth.month();
+  return Array.from({ length: monthCount }, (_, index) => index)
+    .filter((index) => (firstMonthNumber + index) % step === 0)
+    .map((index) => firstMonth.add(index, 'month').valueOf() / MS_PER_DAY);
 }
 
 /** With `hasTimeOfDay`, the axis runs to the end of the last day, for fractional day numbers. */
