@@ -30,10 +30,10 @@ export async function createPreviewServices(): Promise<Services> {
   };
   return {
     ...core,
-    ...(await createPreviewReminderServices(core)),
+    ...createPreviewReminderServices(),
     ...(await createPreviewHealthServices(core)),
     ...(await createPreviewPhotoServices(core)),
-    ...(await createPreviewSecurityServices(core)),
+    ...createPreviewSecurityServices(),
     ...(await createPreviewPremiumServices(core)),
     ...createPreviewReportServices(),
   };

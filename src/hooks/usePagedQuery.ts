@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Database } from '../database/database';
 import { useJournalQuery } from './useJournalQuery';
 
-export const FIRST_PAGE_SIZE = 40;
+const FIRST_PAGE_SIZE = 40;
 
 export interface PagedRecords<Row> {
   records: Row[];

@@ -2,8 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { ToastHost } from '../components/overlays/ToastHost';
+import { PhotoLaunchTasks } from '../screens/photos/PhotoLaunchTasks';
+import { PremiumProvider } from '../screens/premium/PremiumProvider';
+import { ReminderProvider } from '../screens/schedules/reminders/ReminderProvider';
+import { HealthProvider } from '../screens/trends/activity/HealthProvider';
 import { useTheme } from '../theme/useTheme';
-import { FEATURE_AREAS } from './featureAreas';
 import { RootStack } from './RootStack';
 
 /** Every screen, sheet, dialog and toast that shows the journal. */
@@ -15,12 +18,18 @@ export function JournalNavigator(): ReactElement {
   }, [colors, colorScheme]);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      {FEATURE_AREAS.reduceRight(
-        (children, { Provider }) => (Provider ? <Provider>{children}</Provider> : children),
-        <OverlayHost>
-          <RootStack />
-        </OverlayHost>,
-      )}
+      <ReminderProvider>
+        <HealthProvider>
+          <PhotoLaunchTasks>
+            <PremiumProvider>
+              <OverlayHost>
+                <RootStack />
+              </OverlayHost>
+            </PremiumProvider>
+          </PhotoLaunchTasks>
+        </HealthProvider>
+      </ReminderProvider>
+
       <ToastHost />
     </NavigationContainer>
   );

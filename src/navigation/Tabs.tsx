@@ -1,17 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { DosesScreen } from '../screens/doses/DosesScreen';
+import { FoodScreen } from '../screens/food/FoodScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { FEATURE_AREAS } from './featureAreas';
+import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const TAB_NAMES = ['Doses', 'Food', 'Home', 'Trends', 'More'] as const;
-const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = Object.assign(
-  { Home: HomeScreen, More: MoreScreen },
-  ...FEATURE_AREAS.map((area) => area.tabs),
-);
 
 export function Tabs(): ReactElement {
   return (
@@ -21,10 +18,11 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {TAB_NAMES.map((name) => {
-        const component = TAB_SCREENS[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      <Tab.Screen name="Doses" component={DosesScreen} />
+      <Tab.Screen name="Food" component={FoodScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Trends" component={TrendsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

@@ -19,7 +19,7 @@ export function createTestServices(): TestServices {
   const core = createTestCoreServices();
   return {
     ...core,
-    ...createTestReminderServices(core),
+    ...createTestReminderServices(),
     ...createTestHealthServices(core),
     ...createTestPhotoServices(core),
     ...createTestSecurityServices(core),

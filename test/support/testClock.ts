@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/services/coreServices';
 
 /** Monday 11 January 2027, 10:00 in Berlin. */
-export const TEST_START_TIME = '2027-01-11T09:00:00Z';
+const TEST_START_TIME = '2027-01-11T09:00:00Z';
 export const TEST_TIME_ZONE = 'Europe/Berlin';
 
 export interface TestClock extends Clock {

@@ -1,4 +1,3 @@
-import type { CoreServices } from '../../../src/services/coreServices';
 import type {
   DeviceAuthenticator,
   SecurityServices,
@@ -16,9 +15,7 @@ const browserAuthenticator: DeviceAuthenticator = {
   },
 };
 
-export async function createPreviewSecurityServices(
-  _core: CoreServices,
-): Promise<SecurityServices> {
+export function createPreviewSecurityServices(): SecurityServices {
   return {
     documents: browserDocuments,
     deviceAuthenticator: browserAuthenticator,

@@ -7,19 +7,7 @@ import { Row, Stack } from '../../components/Stack';
 import { moveHomeCard, type HomeCardId } from '../../domain/settings/homeCards';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/layout';
-
-const CARD_LABELS: Record<HomeCardId, string> = {
-  nextDose: 'Next dose',
-  stockAlerts: 'Stock alerts',
-  nutrition: 'Nutrition',
-  water: 'Water',
-  weight: 'Weight',
-  mood: 'Mood',
-  energy: 'Energy',
-  sleep: 'Sleep',
-  steps: 'Steps',
-  insight: 'Top insight',
-};
+import { HOME_CARDS } from './homeCards';
 
 export function HomeCardsScreen(): ReactElement {
   const order = useSetting('homeCardOrder');
@@ -38,21 +26,21 @@ export function HomeCardsScreen(): ReactElement {
           <Row key={cardId} gap="none" style={{ marginLeft: -SPACING.sm }}>
             <IconButton
               icon="chevron-up"
-              label={`Move ${CARD_LABELS[cardId]} up`}
+              label={`Move ${HOME_CARDS[cardId].label} up`}
               isPlain
               isDisabled={index === 0}
               onPress={() => updateSettings({ homeCardOrder: moveHomeCard(order, cardId, -1) })}
             />
             <IconButton
               icon="chevron-down"
-              label={`Move ${CARD_LABELS[cardId]} down`}
+              label={`Move ${HOME_CARDS[cardId].label} down`}
               isPlain
               isDisabled={index === order.length - 1}
               onPress={() => updateSettings({ homeCardOrder: moveHomeCard(order, cardId, 1) })}
             />
             <Stack isFlexible style={{ marginLeft: SPACING.sm }}>
               <SwitchRow
-                title={CARD_LABELS[cardId]}
+                title={HOME_CARDS[cardId].label}
                 value={!hiddenIds.includes(cardId)}
                 onChange={(isVisible) => setCardVisibility(cardId, isVisible)}
               />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
@@ -8,18 +8,13 @@ import { arrangeHomeCards, type HomeCardId } from '../../domain/settings/homeCar
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSetting } from '../../hooks/useSettings';
 import { useGreeting, useToday } from '../../hooks/useTime';
-import { FEATURE_AREAS } from '../../navigation/featureAreas';
+import { BackupReminderBanner } from '../security/BackupReminderBanner';
+import { HOME_CARDS } from './homeCards';
 import { NewEntrySheet } from './NewEntrySheet';
 
-const HOME_CARDS: Partial<Record<HomeCardId, ComponentType>> = Object.assign(
-  {},
-  ...FEATURE_AREAS.map((area) => area.homeCards),
-);
-const BANNERS = FEATURE_AREAS.flatMap((area) => area.homeBanners ?? []);
-
-function HomeCard({ cardId }: { cardId: HomeCardId }): ReactElement | null {
-  const Card = HOME_CARDS[cardId];
-  return Card ? <Card /> : null;
+function HomeCard({ cardId }: { cardId: HomeCardId }): ReactElement {
+  const { Card } = HOME_CARDS[cardId];
+  return <Card />;
 }
 
 function HomeCardRow({ cardIds }: { cardIds: HomeCardId[] }): ReactElement | ReactElement[] {
@@ -58,9 +53,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
-      {BANNERS.map((Banner, index) => (
-        <Banner key={index} />
-      ))}
+      <BackupReminderBanner />
       {arrangeHomeCards(cardIds).map((rowIds) => (
         <HomeCardRow key={rowIds.join()} cardIds={rowIds} />
       ))}

@@ -5,17 +5,22 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { getGoals } from '../../database/goalsRepository';
 import { DISCLAIMER } from '../../domain/disclaimer';
+import { formatDrink } from '../../domain/food/formatFood';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
-import { FEATURE_AREAS } from '../../navigation/featureAreas';
+import { useSetting } from '../../hooks/useSettings';
 import type { RouteProps } from '../../navigation/routes';
+import { ConsentSection } from '../ai/ConsentSection';
+import { SubscriptionSection } from '../premium/SubscriptionSection';
+import { ReminderSettingsCard } from '../schedules/reminders/ReminderSettingsCard';
+import { SecuritySettings } from '../security/SecuritySettings';
+import { HealthSettingsCard } from '../trends/activity/HealthSettingsCard';
 import { AppearanceCard } from './AppearanceCard';
 import { UnitsCard } from './UnitsCard';
 
-const AREA_SECTIONS = FEATURE_AREAS.flatMap((area) => area.settingsSections ?? []);
-
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
-  const { formatNumber, formatVolume, volumeUnit } = useFormatter();
+  const formatter = useFormatter();
+  const quickWaterMl = useSetting('quickWaterMl');
   const goals = useJournalQuery(getGoals);
   return (
     <Screen title="Settings">
@@ -23,8 +28,21 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
         <ListRow
           icon="flag"
           title="Daily goals"
-          subtitle={`${formatNumber(goals.kcal)} kcal · ${formatVolume(goals.waterMl)} ${volumeUnit} of water`}
+          subtitle={`${formatter.formatNumber(goals.kcal)} kcal · ${formatDrink(formatter, goals.waterMl)} of water`}
           onPress={() => navigation.navigate('Goals')}
+        />
+        <ListRow
+          icon="water"
+          tone="water"
+          title="One-tap water"
+          subtitle={`Adds ${formatDrink(formatter, quickWaterMl)}`}
+          onPress={() => navigation.navigate('QuickWater')}
+        />
+        <ListRow
+          icon="body"
+          title="Injection sites"
+          subtitle="Choose the sites in your rotation"
+          onPress={() => navigation.navigate('SiteSettings')}
         />
         <ListRow
           icon="albums"
@@ -35,9 +53,11 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
       </ListCard>
       <UnitsCard />
       <AppearanceCard />
-      {AREA_SECTIONS.map((Section, index) => (
-        <Section key={index} />
-      ))}
+      <ReminderSettingsCard />
+      <HealthSettingsCard />
+      <SubscriptionSection />
+      <ConsentSection />
+      <SecuritySettings />
       <AppText variant="caption" color="secondary" isCentered>
         {DISCLAIMER}
       </AppText>

@@ -1,7 +1,6 @@
 import { createMemoryReminders, type MemoryReminders } from '../../../dev/standIns/memoryReminders';
-import type { TestCoreServices } from '../createTestCoreServices';
 
-export function createTestReminderServices(_core: TestCoreServices): {
+export function createTestReminderServices(): {
   reminders: MemoryReminders;
 } {
   return { reminders: createMemoryReminders() };

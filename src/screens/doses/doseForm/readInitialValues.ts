@@ -12,10 +12,10 @@ import { suggestSite } from '../../../domain/doses/rotation';
 import type { SiteCode } from '../../../domain/doses/sites';
 import type { Formatter } from '../../../domain/format/formatter';
 import { pickTimestamp, type Timestamp } from '../../../domain/time/timestamp';
-import type { DosesRoutes } from '../routes';
+import type { RootRoutes } from '../../../navigation/routes';
 
 export interface DoseFormSource {
-  params: DosesRoutes['DoseForm'];
+  params: RootRoutes['DoseForm'];
   /** The dose to edit. Null for a new one. */
   injection: Injection | null;
   products: [Product, ...Product[]];

@@ -18,17 +18,16 @@ import { useJournalQuery } from '../../../hooks/useJournalQuery';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useTime';
-import type { RouteProps } from '../../../navigation/routes';
+import type { RootRoutes, RouteProps } from '../../../navigation/routes';
 import { NoProductsState } from '../../doses/inventory/NoProductsState';
 import { useReminderStore } from '../reminders/useReminderStore';
-import type { SchedulesRoutes } from '../routes';
 import { DoseChangesCard } from './DoseChangesCard';
 import { DurationCard } from './DurationCard';
 import { NextDosesCard } from './NextDosesCard';
 import { ProductDoseCard } from './ProductDoseCard';
 import { RecurrenceCard } from './RecurrenceCard';
 
-type ScheduleFormProps = SchedulesRoutes['ScheduleForm'] & { products: Product[] };
+type ScheduleFormProps = RootRoutes['ScheduleForm'] & { products: Product[] };
 
 function ScheduleForm({ scheduleId, productId, products }: ScheduleFormProps): ReactElement {
   const journal = useJournal();

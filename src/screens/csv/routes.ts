@@ -1,4 +1,0 @@
-export type CsvRoutes = {
-  CsvImport: undefined;
-  CsvExport: undefined;
-};

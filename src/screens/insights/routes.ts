@@ -1,4 +1,0 @@
-export type InsightsRoutes = {
-  Insights: undefined;
-  InsightDetail: { insightId: string };
-};

@@ -1,6 +1,0 @@
-export type LabsRoutes = {
-  Bloodwork: undefined;
-  LabMarker: { nameKey: string };
-  LabPanel: { panelId: string };
-  LabPanelForm: { panelId?: string };
-};

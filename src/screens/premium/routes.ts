@@ -1,4 +1,0 @@
-export type PremiumRoutes = {
-  Paywall: undefined;
-  Account: undefined;
-};

@@ -1,5 +1,0 @@
-export type SchedulesRoutes = {
-  Schedules: undefined;
-  ScheduleForm: { scheduleId?: string; productId?: string };
-  RecentOccurrences: undefined;
-};

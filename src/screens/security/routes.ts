@@ -1,6 +1,0 @@
-export type SecurityRoutes = {
-  BackupAndImport: undefined;
-  CreateBackup: undefined;
-  Restore: undefined;
-  Privacy: undefined;
-};

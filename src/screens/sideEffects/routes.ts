@@ -1,5 +1,0 @@
-export type SideEffectsRoutes = {
-  SideEffects: undefined;
-  SideEffectForm: { sideEffectId?: string };
-  SideEffectPatterns: undefined;
-};
