@@ -8,6 +8,7 @@ import { getActivitySeries } from '../../database/activityRepository';
 import { getRatingTrend, getSleepTrend, getWeightTrend } from '../../database/trendQueries';
 import type { MetricKind, RatingKind } from '../../domain/progress/bodyMetric';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
+import { useRangeControl } from '../../hooks/useRangeControl';
 import { useSetting } from '../../hooks/useSettings';
 import { NoStepsCard } from './activity/NoStepsCard';
 import { StepsChartCard } from './activity/StepsChartCard';
@@ -16,7 +17,6 @@ import { WeightChartCard } from './metrics/WeightChartCard';
 import { MODULES } from './modules';
 import { RatingChartCard } from './RatingChartCard';
 import { SleepChartCard } from './sleep/SleepChartCard';
-import { useRangeControl } from './useRangeControl';
 
 const RATING_KINDS: RatingKind[] = ['mood', 'energy'];
 

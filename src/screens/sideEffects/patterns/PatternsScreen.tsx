@@ -6,8 +6,8 @@ import { Screen } from '../../../components/screen/Screen';
 import { getPatternRecords } from '../../../database/patternsRepository';
 import { summarizeSymptoms } from '../../../domain/sideEffects/symptoms';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
+import { useRangeControl } from '../../../hooks/useRangeControl';
 import type { RouteProps } from '../../../navigation/routes';
-import { useRangeControl } from '../../trends/useRangeControl';
 import { SymptomPatternCards } from './SymptomPatternCards';
 
 const INITIAL_DAY_COUNT = 90;

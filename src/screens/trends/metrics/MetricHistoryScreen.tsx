@@ -12,11 +12,11 @@ import type { DateRange } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useRangeControl } from '../../../hooks/useRangeControl';
 import type { RouteProps } from '../../../navigation/routes';
 import { ModuleHistory } from '../ModuleHistory';
 import { MODULES } from '../modules';
 import { RatingChartCard } from '../RatingChartCard';
-import { useRangeControl } from '../useRangeControl';
 import { useMetricDeletion } from './useMetricDeletion';
 import { WeightOverview } from './WeightOverview';
 

@@ -10,12 +10,12 @@ import type { DateRange } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useRangeControl } from '../../../hooks/useRangeControl';
 import type { RouteProps } from '../../../navigation/routes';
 import { ModuleHistory } from '../ModuleHistory';
 import { MODULES } from '../modules';
 import { RatingChartCard } from '../RatingChartCard';
 import { StatisticsCard } from '../StatisticsCard';
-import { useRangeControl } from '../useRangeControl';
 import { SleepChartCard } from './SleepChartCard';
 import { useSleepDeletion } from './useSleepDeletion';
 

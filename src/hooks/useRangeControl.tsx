@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { getTrailingRange, type DateRange } from '../../domain/time/localDate';
-import { useToday } from '../../hooks/useTime';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { getTrailingRange, type DateRange } from '../domain/time/localDate';
+import { useToday } from './useTime';
 
 const DEFAULT_DAY_COUNT = 30;
 const RANGE_OPTIONS = [
