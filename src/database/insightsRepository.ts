@@ -1,4 +1,4 @@
-import { and, count, eq, sql, sum } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { analyzeSeries, type Analysis } from '../domain/insights/analyzeSeries';
 import { buildInsightSeries, type InsightSources } from '../domain/insights/buildInsightSeries';
 import {
@@ -10,13 +10,14 @@ import {
 import { getActivitySeries } from './activityRepository';
 import { getMetricSeries } from './bodyMetricsRepository';
 import type { Database } from './database';
+import { getNutrientSeries } from './mealsRepository';
 import { listAllProducts } from './productsRepository';
 import { isInRange } from './records';
 import { injections } from './schema/doses';
-import { meals, waterLogs } from './schema/food';
 import { sideEffects } from './schema/sideEffects';
 import { selectDailySeries } from './selectDailySeries';
 import { getSleepDurationSeries, getSleepQualitySeries } from './sleepRepository';
+import { getWaterSeries } from './waterRepository';
 
 const ANALYZED_DAY_COUNT = 365;
 
@@ -41,8 +42,8 @@ export function analyzeJournal(database: Database, today: LocalDate): Analysis {
     energy: getMetricSeries(database, 'energy', range),
     weight: getMetricSeries(database, 'weight', { ...range, from: addDays(range.from, -1) }),
     steps: getActivitySeries(database, 'steps', range),
-    kcal: selectDailySeries(database, meals, sum(meals.kcal), isInRange(meals, range)),
-    water: selectDailySeries(database, waterLogs, sum(waterLogs.ml), isInRange(waterLogs, range)),
+    kcal: getNutrientSeries(database, 'kcal', range),
+    water: getWaterSeries(database, range),
     symptomCount: selectDailySeries(database, sideEffects, count(), isInRange(sideEffects, range)),
     doses: listDoseTotals(database, range),
   };

@@ -1,17 +1,15 @@
-import { count, desc, eq, max, sql } from 'drizzle-orm';
+import { count, desc, eq, max, sql, sum } from 'drizzle-orm';
+import type { DailySeries } from '../domain/charts/dailySeries';
 import type { Nutrients } from '../domain/food/nutrients';
 import type { RememberedMeal } from '../domain/food/rememberedMeals';
 import type { DateRange, LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
-import { deleteRecord, findRecord, isInRange, orderNewestFirst, upsertRecord } from './records';
+import { deleteRecord, findRecord, orderNewestFirst, upsertRecord } from './records';
 import { meals, type Meal } from './schema/food';
+import { defineDailySeries } from './selectDailySeries';
 
 /** Bounds the cost of `listRememberedMeals`, whatever the length of the journal. */
 const REMEMBERED_ROW_LIMIT = 1000;
-
-interface DailyNutrition extends Nutrients {
-  localDate: LocalDate;
-}
 
 export function findMeal(database: Database, id: string): Meal | null {
   return findRecord(database, meals, id);
@@ -39,21 +37,34 @@ export function listMealsOnDate(database: Database, localDate: LocalDate): Meal[
     .all();
 }
 
-/** Oldest first. A day without meals has no row, and a macro that no meal states is null. */
-export function listDailyNutrition(database: Database, range: DateRange): DailyNutrition[] {
-  return database
-    .select({
-      localDate: meals.localDate,
-      kcal: sql<number>`sum(${meals.kcal})`,
-      proteinG: sql<number | null>`sum(${meals.proteinG})`,
-      carbsG: sql<number | null>`sum(${meals.carbsG})`,
-      fatG: sql<number | null>`sum(${meals.fatG})`,
-    })
-    .from(meals)
-    .where(isInRange(meals, range))
-    .groupBy(meals.localDate)
-    .orderBy(meals.localDate)
-    .all();
+const SERIES_QUERIES = {
+  kcal: defineDailySeries(meals, sum(meals.kcal)),
+  proteinG: defineDailySeries(meals, sum(meals.proteinG)),
+  carbsG: defineDailySeries(meals, sum(meals.carbsG)),
+  fatG: defineDailySeries(meals, sum(meals.fatG)),
+};
+
+/** Daily totals. A day on which no meal states `nutrient` has no point. */
+export function getNutrientSeries(
+  database: Database,
+  nutrient: keyof Nutrients,
+  range: DateRange,
+): DailySeries {
+  return SERIES_QUERIES[nutrient](database, range);
+}
+
+/** Null for a day without meals. A macro that no meal states is null. */
+export function findNutrientTotals(database: Database, localDate: LocalDate): Nutrients | null {
+  const findTotal = (nutrient: keyof Nutrients): number | null =>
+    getNutrientSeries(database, nutrient, { from: localDate, to: localDate })[0]?.y ?? null;
+  const kcal = findTotal('kcal');
+  if (kcal === null) return null;
+  return {
+    kcal,
+    proteinG: findTotal('proteinG'),
+    carbsG: findTotal('carbsG'),
+    fatG: findTotal('fatG'),
+  };
 }
 
 /** Returns the latest meal of each name among the newest rows, most recent first. */

@@ -1,13 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
-import type { DateRange, LocalDate } from '../domain/time/localDate';
+import { eq, sum } from 'drizzle-orm';
+import type { LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
-import { deleteRecord, findRecord, isInRange, upsertRecord } from './records';
+import { deleteRecord, findRecord, upsertRecord } from './records';
 import { waterLogs, type WaterLog } from './schema/food';
-
-interface DailyWater {
-  localDate: LocalDate;
-  ml: number;
-}
+import { defineDailySeries } from './selectDailySeries';
 
 export function findWaterLog(database: Database, id: string): WaterLog | null {
   return findRecord(database, waterLogs, id);
@@ -35,13 +31,5 @@ export function listWaterLogsOnDate(database: Database, localDate: LocalDate): W
     .all();
 }
 
-/** Oldest first. A day without drinks has no row. */
-export function listDailyWater(database: Database, range: DateRange): DailyWater[] {
-  return database
-    .select({ localDate: waterLogs.localDate, ml: sql<number>`sum(${waterLogs.ml})` })
-    .from(waterLogs)
-    .where(isInRange(waterLogs, range))
-    .groupBy(waterLogs.localDate)
-    .orderBy(waterLogs.localDate)
-    .all();
-}
+/** Daily totals in ml. A day without drinks has no point. */
+export const getWaterSeries = defineDailySeries(waterLogs, sum(waterLogs.ml));

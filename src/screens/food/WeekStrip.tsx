@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import { getGoals } from '../../database/goalsRepository';
-import { listDailyNutrition } from '../../database/mealsRepository';
+import { getNutrientSeries } from '../../database/mealsRepository';
 import { getStripRange, STRIP_DAY_COUNT } from '../../domain/food/getStripRange';
-import { addDays, listDates, type LocalDate } from '../../domain/time/localDate';
+import { addDays, listDates, toDayNumber, type LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { useToday } from '../../hooks/useTime';
@@ -27,7 +27,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
   const styles = useStyles();
   const { formatDate, formatNumber } = useFormatter();
   const range = getStripRange(selectedDate, useToday());
-  const days = useJournalQuery(listDailyNutrition, range);
+  const kcalSeries = useJournalQuery(getNutrientSeries, 'kcal', range);
   const goals = useJournalQuery(getGoals);
 
   const swipe = Gesture.Pan()
@@ -41,7 +41,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElem
     <GestureDetector gesture={swipe}>
       <View role="radiogroup" aria-label="Day" collapsable={false} style={styles.strip}>
         {listDates(range).map((localDate) => {
-          const kcal = days.find((day) => day.localDate === localDate)?.kcal;
+          const kcal = kcalSeries.find(({ x }) => x === toDayNumber(localDate))?.y;
           const summary = kcal === undefined ? 'no meals' : `${formatNumber(kcal)} kcal`;
           const isSelected = localDate === selectedDate;
           return (

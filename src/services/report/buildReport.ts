@@ -5,16 +5,14 @@ import { listDosedProducts, listMarkedDoses } from '../../database/doseMarksRepo
 import { getGoals } from '../../database/goalsRepository';
 import { listInjectionsInRange } from '../../database/injectionsRepository';
 import { listLabResultsInRange } from '../../database/labsRepository';
+import { getNutrientSeries } from '../../database/mealsRepository';
 import { listOccurrencesInRange } from '../../database/occurrencesRepository';
 import { listAllProducts } from '../../database/productsRepository';
-import {
-  getNutritionSeries,
-  getWorkoutMinutesSeries,
-  listPhotosInRange,
-} from '../../database/reportRepository';
+import { getWorkoutMinutesSeries, listPhotosInRange } from '../../database/reportRepository';
 import { listScheduleVersions } from '../../database/schedulesRepository';
 import { listSideEffectsInRange } from '../../database/sideEffectsRepository';
 import { getSleepDurationSeries, getSleepQualitySeries } from '../../database/sleepRepository';
+import { getWaterSeries } from '../../database/waterRepository';
 import type { Formatter } from '../../domain/format/formatter';
 import { widenForAverage } from '../../domain/progress/weightChart';
 import { assembleReport } from '../../domain/report/assembleReport';
@@ -106,7 +104,16 @@ async function loadContent(
     case 'bloodwork':
       return createBloodworkContent(listLabResultsInRange(database, range), context);
     case 'nutrition':
-      return createNutritionContent(getNutritionSeries(database, range), context);
+      return createNutritionContent(
+        {
+          kcal: getNutrientSeries(database, 'kcal', range),
+          proteinG: getNutrientSeries(database, 'proteinG', range),
+          carbsG: getNutrientSeries(database, 'carbsG', range),
+          fatG: getNutrientSeries(database, 'fatG', range),
+          waterMl: getWaterSeries(database, range),
+        },
+        context,
+      );
     case 'sleep':
       return createSleepContent(
         {

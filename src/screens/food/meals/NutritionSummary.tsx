@@ -4,7 +4,7 @@ import { LabelledBar } from '../../../components/LabelledBar';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Row, Stack } from '../../../components/Stack';
 import { getGoals } from '../../../database/goalsRepository';
-import { listDailyNutrition } from '../../../database/mealsRepository';
+import { findNutrientTotals } from '../../../database/mealsRepository';
 import type { Nutrients } from '../../../domain/food/nutrients';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -22,8 +22,7 @@ interface NutritionSummaryProps {
 export function NutritionSummary({ localDate, ringValue }: NutritionSummaryProps): ReactElement {
   const { formatNumber } = useFormatter();
   const goals = useJournalQuery(getGoals);
-  const [day] = useJournalQuery(listDailyNutrition, { from: localDate, to: localDate });
-  const totals = day ?? NO_MEALS;
+  const totals = useJournalQuery(findNutrientTotals, localDate) ?? NO_MEALS;
   const remainingKcal = goals.kcal - Math.round(totals.kcal);
   const ring = {
     eaten: { kcal: totals.kcal, caption: `of ${formatNumber(goals.kcal)} kcal` },

@@ -3,7 +3,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Stack';
 import { ValueText } from '../../../components/ValueText';
 import { getGoals } from '../../../database/goalsRepository';
-import { listDailyWater } from '../../../database/waterRepository';
+import { getWaterSeries } from '../../../database/waterRepository';
 import { formatDrink } from '../../../domain/food/formatFood';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -19,8 +19,8 @@ interface WaterProgressProps {
 export function WaterProgress({ localDate, actions }: WaterProgressProps): ReactElement {
   const formatter = useFormatter();
   const { waterMl: goalMl } = useJournalQuery(getGoals);
-  const [day] = useJournalQuery(listDailyWater, { from: localDate, to: localDate });
-  const totalMl = day?.ml ?? 0;
+  const [day] = useJournalQuery(getWaterSeries, { from: localDate, to: localDate });
+  const totalMl = day?.y ?? 0;
   const total = (
     <ValueText
       value={formatter.formatVolume(totalMl)}
