@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
-import { listReferencedFileNames } from '../../database/photosRepository';
 import { useJournal } from '../../hooks/useJournal';
 import { useWaitUntilUnlocked } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
@@ -24,10 +23,7 @@ export function PhotoLaunchTasks({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     // A failure here loses no record, and the next launch cleans up again.
-    void Promise.allSettled([
-      resumePick(),
-      deleteOrphanedPhotos(photoStore, () => listReferencedFileNames(database)),
-    ]);
+    void Promise.allSettled([resumePick(), deleteOrphanedPhotos(photoStore, database)]);
   }, [database, photoStore]);
 
   return children;

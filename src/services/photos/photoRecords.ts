@@ -1,3 +1,5 @@
+import type { Database } from '../../database/database';
+import { listReferencedFileNames } from '../../database/photosRepository';
 import type { PickedPhoto } from './photoPicker';
 import type { PhotoStore } from './photoStore';
 
@@ -22,15 +24,25 @@ export async function savePhotoWithRecord(
   }
 }
 
-/** Deletes the photos that no record names, such as those of a save that a crash interrupted. */
+async function listOrphanedFileNames(
+  photoStore: PhotoStore,
+  database: Database,
+): Promise<string[]> {
+  const storedFileNames = await photoStore.listFileNames();
+  if (storedFileNames.length === 0) return [];
+  const referencedFileNames = new Set(listReferencedFileNames(database));
+  return storedFileNames.filter((fileName) => !referencedFileNames.has(fileName));
+}
+
+/**
+ * Deletes the photos that no record names, such as those of a save that a crash interrupted. A save
+ * or a restore writes its files before its records, so this must end before either can start. It
+ * never rejects, and deletes nothing when the files or the records cannot be listed.
+ */
 export async function deleteOrphanedPhotos(
   photoStore: PhotoStore,
-  listReferencedFileNames: () => string[],
+  database: Database,
 ): Promise<void> {
-  const storedFileNames = await photoStore.listFileNames();
-  if (storedFileNames.length === 0) return;
-  const referencedFileNames = new Set(listReferencedFileNames());
-  for (const fileName of storedFileNames) {
-    if (!referencedFileNames.has(fileName)) await discardPhoto(photoStore, fileName);
-  }
+  const fileNames = await listOrphanedFileNames(photoStore, database).catch(() => []);
+  for (const fileName of fileNames) await discardPhoto(photoStore, fileName);
 }
