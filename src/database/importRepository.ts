@@ -2,18 +2,19 @@ import { and, eq } from 'drizzle-orm';
 import {
   getFileDateRange,
   planImport,
-  toNameKey,
   type ImportPlan,
   type SavedRecords,
 } from '../domain/import/planImport';
+import { indexActiveProductIds, toNameKey, type SavedProduct } from '../domain/import/productNames';
 import { splitWaterTotal } from '../domain/import/splitWaterTotal';
 import type { ValidatedFile } from '../domain/import/validateEntries';
 import type { DateRange, LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
 import { insertInjectionsWithoutDeduction } from './injectionsRepository';
-import { insertProduct, listActiveProducts } from './productsRepository';
+import { listProductAliases } from './productAliasesRepository';
+import { getProduct, insertProduct, listAllProducts } from './productsRepository';
 import { insertRecords, isInRange } from './records';
-import { injections, products } from './schema/doses';
+import { injections } from './schema/doses';
 import { meals, waterLogs } from './schema/food';
 import { bodyMetrics } from './schema/progress';
 import { sideEffects } from './schema/sideEffects';
@@ -33,19 +34,28 @@ function listDatesWithRecords(
     .map(({ localDate }) => localDate);
 }
 
+function listSavedProducts(database: Database): SavedProduct[] {
+  const aliases = listProductAliases(database);
+  return listAllProducts(database).map(({ id, name, deletedAt }) => ({
+    id,
+    name,
+    aliases: aliases.filter(({ productId }) => productId === id).map((alias) => alias.name),
+    isDeleted: deletedAt !== null,
+  }));
+}
+
 function readSavedRecords(database: Database, range: DateRange): SavedRecords {
   return {
-    activeProductNames: listActiveProducts(database).map(({ name }) => name),
+    products: listSavedProducts(database),
     injections: database
       .select({
         localDate: injections.localDate,
         localTime: injections.localTime,
         dose: injections.dose,
         unit: injections.unit,
-        productName: products.name,
+        productId: injections.productId,
       })
       .from(injections)
-      .innerJoin(products, eq(injections.productId, products.id))
       .where(isInRange(injections, range))
       .all(),
     weights: database
@@ -73,19 +83,18 @@ function insertDoses(
   doses: ImportPlan['newRecords']['injections'],
   generateId: () => string,
 ): void {
-  const dosesByKey = new Map<string, typeof doses>();
+  const productIdsByKey = indexActiveProductIds(listSavedProducts(database));
+  const dosesByProductId = new Map<string, typeof doses>();
   for (const dose of doses) {
-    const key = toNameKey(dose.productName);
-    const productDoses = dosesByKey.get(key) ?? [];
+    const productId = productIdsByKey.get(toNameKey(dose.productName));
+    if (productId === undefined) throw new Error(`No product has the name "${dose.productName}".`);
+    const productDoses = dosesByProductId.get(productId) ?? [];
     productDoses.push(dose);
-    dosesByKey.set(key, productDoses);
+    dosesByProductId.set(productId, productDoses);
   }
-  for (const product of listActiveProducts(database)) {
-    const key = toNameKey(product.name);
-    const entries = (dosesByKey.get(key) ?? []).map((dose) => ({ ...dose, id: generateId() }));
-    insertInjectionsWithoutDeduction(database, product, entries);
-    // Of several products with one name, the first gets the doses.
-    dosesByKey.delete(key);
+  for (const [productId, productDoses] of dosesByProductId) {
+    const entries = productDoses.map((dose) => ({ ...dose, id: generateId() }));
+    insertInjectionsWithoutDeduction(database, getProduct(database, productId), entries);
   }
 }
 

@@ -2,13 +2,14 @@ import { PRODUCT_UNITS } from '../doses/doseUnits';
 import type { TypedDose } from '../doses/injection';
 import type { ProductDetails } from '../doses/product';
 import type { DateRange, LocalDate } from '../time/localDate';
+import { hasName, indexActiveProductIds, toNameKey, type SavedProduct } from './productNames';
 import { removeDuplicates, type WallClock } from './removeDuplicates';
 import type { ImportKind, ImportValues, ValidatedFile } from './validateEntries';
 
-/** What the journal holds in the file's date range. */
+/** The journal's products, and its records in the file's date range. */
 export interface SavedRecords {
-  activeProductNames: string[];
-  injections: (WallClock & TypedDose & { productName: string })[];
+  products: SavedProduct[];
+  injections: (WallClock & TypedDose & { productId: string })[];
   weights: (WallClock & { value: number })[];
   sideEffects: (WallClock & { symptom: string })[];
   mealDates: LocalDate[];
@@ -27,11 +28,6 @@ export interface ImportPlan {
 const IMPORT_KINDS: ImportKind[] = ['injections', 'weights', 'sideEffects', 'meals', 'waterTotals'];
 /** Covers the rounding of an export, and is below the 0.1 lb (0.045 kg) that a scale shows. */
 const WEIGHT_TOLERANCE_KG = 0.02;
-
-/** Names with one key are one product or symptom. */
-export function toNameKey(name: string): string {
-  return name.toLowerCase().replace(/[\s®™-]/g, '');
-}
 
 function getDateRange(records: WallClock[]): DateRange | null {
   const dates = records.map(({ localDate }) => localDate).sort();
@@ -76,9 +72,9 @@ function createProduct({ productName, unit }: ImportValues['injections']): Produ
 
 function listNewProducts(
   injections: ImportValues['injections'][],
-  activeProductNames: string[],
+  products: SavedProduct[],
 ): ProductDetails[] {
-  const knownKeys = new Set(activeProductNames.map(toNameKey));
+  const knownKeys = new Set(indexActiveProductIds(products).keys());
   const newProducts: ProductDetails[] = [];
   for (const injection of injections) {
     const key = toNameKey(injection.productName);
@@ -89,6 +85,7 @@ function listNewProducts(
 }
 
 export function planImport(file: ValidatedFile, saved: SavedRecords): ImportPlan {
+  const productsById = new Map(saved.products.map((product) => [product.id, product]));
   const newRecords = {
     injections: removeDuplicates(
       file.injections,
@@ -96,7 +93,7 @@ export function planImport(file: ValidatedFile, saved: SavedRecords): ImportPlan
       (values, record) =>
         values.dose === record.dose &&
         values.unit === record.unit &&
-        toNameKey(values.productName) === toNameKey(record.productName),
+        hasName(productsById.get(record.productId), values.productName),
     ),
     weights: removeDuplicates(
       file.weights,
@@ -114,7 +111,7 @@ export function planImport(file: ValidatedFile, saved: SavedRecords): ImportPlan
   const allNewRecords = IMPORT_KINDS.flatMap((kind): WallClock[] => newRecords[kind]);
   return {
     newRecords,
-    newProducts: listNewProducts(newRecords.injections, saved.activeProductNames),
+    newProducts: listNewProducts(newRecords.injections, saved.products),
     newRecordCount: allNewRecords.length,
     duplicateCount: listFileRecords(file).length - allNewRecords.length,
     dateRange: getDateRange(allNewRecords),
