@@ -6,6 +6,7 @@ import { findPrefillDose, findScheduleLink } from './doseEntryRepository';
 const NOW = { at: 0, localDate: '2027-01-11', localTime: '10:00' };
 const NEW_DOSE = { ...NOW, id: 'new', productId: VIAL.id };
 const TODAY = { scheduleId: 'schedule', scheduledFor: '2027-01-11T09:00' };
+const YESTERDAY = { ...TODAY, scheduledFor: '2027-01-10T09:00' };
 const NO_LINK = { scheduleId: null, scheduledFor: null };
 
 let database;
@@ -20,11 +21,30 @@ test('before any dose, the next scheduled one is the prefill', () => {
 });
 
 describe('the schedule link', () => {
-  beforeEach(() => seedSchedule(database, { recurrence: DAILY, time: '09:00' }));
+  beforeEach(() =>
+    seedSchedule(database, { recurrence: DAILY, time: '09:00', startsOn: '2027-01-10' }),
+  );
 
   test('of a new dose is the requested occurrence rather than the nearest', () => {
-    const tomorrow = { ...TODAY, scheduledFor: '2027-01-12T09:00' };
-    expect(findScheduleLink(database, NEW_DOSE, tomorrow)).toEqual(tomorrow);
+    expect(findScheduleLink(database, NEW_DOSE, YESTERDAY)).toEqual(YESTERDAY);
+  });
+
+  test('of a backdated dose is on its own day rather than the requested one', () => {
+    const dose = { ...NEW_DOSE, localDate: '2027-01-10' };
+    expect(findScheduleLink(database, dose, TODAY)).toEqual(YESTERDAY);
+  });
+
+  test('follows a dose that an edit moves to another day', () => {
+    const dose = seedInjection(database, { ...NOW, ...TODAY });
+    expect(findScheduleLink(database, { ...dose, localDate: '2027-01-10' }, {})).toEqual(YESTERDAY);
+  });
+
+  test('stays when an edit moves a late dose by a day', () => {
+    const weekly = { scheduleId: 'weekly', scheduledFor: '2027-01-11T08:00' };
+    seedProduct(database, { id: 'pen' });
+    seedSchedule(database, { scheduleId: 'weekly', productId: 'pen' });
+    const dose = seedInjection(database, { productId: 'pen', localDate: '2027-01-13', ...weekly });
+    expect(findScheduleLink(database, { ...dose, localDate: '2027-01-12' }, {})).toEqual(weekly);
   });
 
   test('is never an occurrence that another dose fulfils', () => {

@@ -2,6 +2,7 @@ import type { TypedDose } from '../domain/doses/injection';
 import {
   isOpen,
   listNextOccurrences,
+  selectProductRecords,
   type Occurrence,
   type OccurrenceKey,
 } from '../domain/schedules/occurrences';
@@ -9,12 +10,9 @@ import type { LocalDate } from '../domain/time/localDate';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { findInjection, findLastInjection, type InjectionEntry } from './injectionsRepository';
-import {
-  findOccurrence,
-  findOpenOccurrence,
-  listDueOccurrences,
-  readFutureRecords,
-} from './occurrencesRepository';
+import { findOccurrence, listDueOccurrences } from './occurrencesRepository';
+import { findMatchingOccurrence } from './scheduleLinksRepository';
+import { readFutureRecords } from './scheduleRecordsRepository';
 
 type ScheduleLink = Pick<InjectionEntry, 'scheduleId' | 'scheduledFor'>;
 
@@ -41,7 +39,7 @@ function findNextOccurrence(
   productId: string,
   today: LocalDate,
 ): Occurrence | null {
-  const records = readFutureRecords(database, today, productId);
+  const records = selectProductRecords(readFutureRecords(database, today), productId);
   return listNextOccurrences(records, today, 1)[0] ?? null;
 }
 
@@ -52,24 +50,42 @@ export function findPrefillDose(
   now: Timestamp,
 ): TypedDose | null {
   return (
-    findOpenOccurrence(database, productId, now) ??
+    findMatchingOccurrence(database, { ...now, productId }) ??
     findLastInjection(database, productId) ??
     findNextOccurrence(database, productId, now.localDate)
   );
 }
 
-/** An edit keeps its link. A new dose, or one moved to another product, fulfils an open occurrence. */
+type UnlinkedDose = Omit<InjectionEntry, keyof ScheduleLink>;
+
+/** An edit keeps its link, unless it moves the dose to another product or day. */
+function findSavedLink(database: Database, dose: UnlinkedDose): ScheduleLink | null {
+  const saved = findInjection(database, dose.id);
+  const isUnmoved = saved?.productId === dose.productId && saved.localDate === dose.localDate;
+  return isUnmoved && saved.scheduleId !== null ? saved : null;
+}
+
+/** `requested` does not apply to another product, or to a dose that is dated before its day. */
+function findRequestedLink(
+  database: Database,
+  dose: UnlinkedDose,
+  requested: Partial<OccurrenceKey>,
+): ScheduleLink | null {
+  const occurrence = findRequestedOccurrence(database, requested, dose.localDate);
+  const isApplicable =
+    occurrence?.productId === dose.productId && occurrence.localDate <= dose.localDate;
+  return isApplicable ? occurrence : null;
+}
+
+/** Returns the occurrence that the dose form saves `dose` with. */
 export function findScheduleLink(
   database: Database,
-  dose: Omit<InjectionEntry, keyof ScheduleLink>,
+  dose: UnlinkedDose,
   requested: Partial<OccurrenceKey>,
 ): ScheduleLink {
-  const candidates = [
-    findInjection(database, dose.id),
-    findRequestedOccurrence(database, requested, dose.localDate),
-  ];
   const link =
-    candidates.find((candidate) => candidate?.productId === dose.productId) ??
-    findOpenOccurrence(database, dose.productId, dose);
+    findSavedLink(database, dose) ??
+    findRequestedLink(database, dose, requested) ??
+    findMatchingOccurrence(database, dose);
   return { scheduleId: link?.scheduleId ?? null, scheduledFor: link?.scheduledFor ?? null };
 }

@@ -5,13 +5,13 @@ import {
   toFractionalDay,
   type EstimatedLevel,
 } from '../domain/schedules/estimatedLevel';
-import { isOpen, listOccurrences } from '../domain/schedules/occurrences';
+import { isOpen, listOccurrences, selectProductRecords } from '../domain/schedules/occurrences';
 import { MS_PER_DAY } from '../domain/time/localDate';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { listInjectionsInRange } from './injectionsRepository';
-import { readFutureRecords } from './occurrencesRepository';
 import { listActiveProducts } from './productsRepository';
+import { readFutureRecords } from './scheduleRecordsRepository';
 import type { Product } from './schema/doses';
 
 export type ProductWithHalfLife = Product & { halfLifeHours: number };
@@ -40,7 +40,7 @@ export function getEstimatedLevel(
   const loggedDoses = injections.flatMap(({ at, convertedDose }) =>
     convertedDose === null ? [] : { x: nowX + (at - now.at) / MS_PER_DAY, y: convertedDose },
   );
-  const records = readFutureRecords(database, today, product.id);
+  const records = selectProductRecords(readFutureRecords(database, today), product.id);
   const scheduledDoses = listOccurrences(records, { from: today, to: shown.to }, today)
     .filter(isOpen)
     .flatMap((occurrence) => {

@@ -1,4 +1,16 @@
-import { and, desc, eq, getTableColumns, gt, isNotNull, lte, ne, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  isNotNull,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { convertDose } from '../domain/doses/convertDose';
 import type { InjectionDetails } from '../domain/doses/injection';
 import { planDeduction, type DeductionPlan } from '../domain/doses/planDeduction';
@@ -6,8 +18,10 @@ import type { Packaging } from '../domain/doses/product';
 import { addQuantities } from '../domain/doses/quantities';
 import type { SiteUses } from '../domain/doses/rotation';
 import { SITE_CODES } from '../domain/doses/sites';
+import { splitLocalDateTime } from '../domain/schedules/localDateTime';
 import type { DateRange } from '../domain/time/localDate';
 import type { Database } from './database';
+import { prepareOnce } from './prepareOnce';
 import { getProduct, setProductColumns } from './productsRepository';
 import {
   deleteRecord,
@@ -17,6 +31,7 @@ import {
   orderNewestFirst,
   upsertRecord,
 } from './records';
+import { linkUnscheduledDoses } from './scheduleLinksRepository';
 import { injections, products, type Injection, type Product } from './schema/doses';
 
 export type InjectionEntry = InjectionDetails &
@@ -35,6 +50,13 @@ function restoreStock(database: Database, { productId, deductedQuantity }: Injec
   });
 }
 
+/** Lets another dose of its day fulfil the occurrence that an edited or deleted dose was linked to. */
+function relinkOccurrence(database: Database, { productId, scheduledFor }: Injection): void {
+  if (scheduledFor === null) return;
+  const { localDate } = splitLocalDateTime(scheduledFor);
+  linkUnscheduledDoses(database, productId, { from: localDate, to: localDate });
+}
+
 /**
  * Logs a dose, or replaces the one that has `entry.id`, and updates the stock. `manualDeduction`
  * applies only if the dose does not convert to the product's unit.
@@ -51,6 +73,7 @@ export function saveInjection(
   if (savedDose && savedDose.productId !== product.id) restoreStock(database, savedDose);
   setProductColumns(database, product.id, { quantityOnHand: remainingQuantity });
   upsertRecord(database, injections, { ...entry, convertedDose, deductedQuantity });
+  if (savedDose) relinkOccurrence(database, savedDose);
   return plan;
 }
 
@@ -60,9 +83,10 @@ export function deleteInjection(database: Database, id: string): void {
   if (injection === null) return;
   restoreStock(database, injection);
   deleteRecord(database, injections, id);
+  relinkOccurrence(database, injection);
 }
 
-/** Inserts past doses of `product` and leaves its stock unchanged. */
+/** Inserts past doses of `product`, links them to its schedules and leaves its stock unchanged. */
 export function insertInjectionsWithoutDeduction(
   database: Database,
   product: Packaging & { id: string },
@@ -75,6 +99,9 @@ export function insertInjectionsWithoutDeduction(
     deductedQuantity: 0,
   }));
   insertRecords(database, injections, records);
+  const dates = entries.map(({ localDate }) => localDate).sort();
+  const [from, to] = [dates[0], dates[dates.length - 1]];
+  if (from && to) linkUnscheduledDoses(database, product.id, { from, to });
 }
 
 /** A null `productId` matches every product. */
@@ -117,23 +144,29 @@ export function listInjectionsInRange(
     .all();
 }
 
+const getLastSiteUseQuery = prepareOnce((database) =>
+  database
+    .select({ at: injections.at, localDate: injections.localDate, localTime: injections.localTime })
+    .from(injections)
+    .where(
+      and(
+        eq(injections.siteCode, sql.placeholder('siteCode')),
+        lte(injections.at, sql.placeholder('maxAt')),
+        ne(injections.id, sql.placeholder('excludedId')),
+      ),
+    )
+    .orderBy(desc(injections.at))
+    .limit(1)
+    .prepare(),
+);
+
 /** With `dose`, gives the uses that precede that dose, for a backdated or edited record. */
 export function getLastSiteUses(database: Database, dose?: Pick<Injection, 'id' | 'at'>): SiteUses {
-  const precedesDose = dose && and(lte(injections.at, dose.at), ne(injections.id, dose.id));
+  const bounds = { maxAt: dose?.at ?? Number.MAX_SAFE_INTEGER, excludedId: dose?.id ?? '' };
   const uses: SiteUses = {};
   // One index lookup per site: a GROUP BY would scan the whole history.
   for (const siteCode of SITE_CODES) {
-    const lastUse = database
-      .select({
-        at: injections.at,
-        localDate: injections.localDate,
-        localTime: injections.localTime,
-      })
-      .from(injections)
-      .where(and(eq(injections.siteCode, siteCode), precedesDose))
-      .orderBy(desc(injections.at))
-      .limit(1)
-      .get();
+    const lastUse = getLastSiteUseQuery(database).get({ ...bounds, siteCode });
     if (lastUse) uses[siteCode] = lastUse;
   }
   return uses;

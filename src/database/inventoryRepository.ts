@@ -1,36 +1,44 @@
 import { listStockAlerts, type StockAlert } from '../domain/doses/stockStatus';
-import type { StockForecast } from '../domain/schedules/stockForecast';
+import { selectProductRecords, type ScheduleRecords } from '../domain/schedules/occurrences';
+import { forecastStock, type StockForecast } from '../domain/schedules/stockForecast';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
 import { getProduct, listActiveProducts } from './productsRepository';
+import { readFutureRecords } from './scheduleRecordsRepository';
 import type { Product } from './schema/doses';
-import { getStockForecast } from './stockForecastRepository';
 
 export interface InventoryItem {
   product: Product;
   /** Most urgent first. */
   alerts: StockAlert[];
+  /** Null if no schedule asks for another dose. */
   forecast: StockForecast | null;
 }
 
-function toInventoryItem(database: Database, product: Product, today: LocalDate): InventoryItem {
+function toInventoryItem(
+  product: Product,
+  records: ScheduleRecords,
+  today: LocalDate,
+): InventoryItem {
   return {
     product,
     alerts: listStockAlerts(product, today),
-    forecast: getStockForecast(database, product, today),
+    forecast: forecastStock(product, selectProductRecords(records, product.id), today),
   };
 }
 
 export function getInventoryItem(database: Database, id: string, today: LocalDate): InventoryItem {
-  return toInventoryItem(database, getProduct(database, id), today);
+  return toInventoryItem(getProduct(database, id), readFutureRecords(database, today), today);
 }
 
 export function listInventory(database: Database, today: LocalDate): InventoryItem[] {
-  return listActiveProducts(database).map((product) => toInventoryItem(database, product, today));
+  const records = readFutureRecords(database, today);
+  return listActiveProducts(database).map((product) => toInventoryItem(product, records, today));
 }
 
 export function listItemsWithAlerts(database: Database, today: LocalDate): InventoryItem[] {
+  const records = readFutureRecords(database, today);
   return listActiveProducts(database)
     .filter((product) => listStockAlerts(product, today).length > 0)
-    .map((product) => toInventoryItem(database, product, today));
+    .map((product) => toInventoryItem(product, records, today));
 }

@@ -1,15 +1,13 @@
 import type { SiteUses } from '../domain/doses/rotation';
+import { getDueRange, selectDueOccurrences } from '../domain/schedules/dueOccurrences';
+import { listOccurrences, omitStoppedSchedules } from '../domain/schedules/occurrences';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { getLastSiteUses } from './injectionsRepository';
-import {
-  listDueOccurrences,
-  listOccurrencesInRange,
-  listOpenOccurrences,
-} from './occurrencesRepository';
+import { listOpenOccurrences } from './occurrencesRepository';
 import { listActiveProducts } from './productsRepository';
 import { joinProducts, type ProductOccurrence } from './scheduleOverviewRepository';
-import { listSchedules } from './schedulesRepository';
+import { readScheduleRecords } from './scheduleRecordsRepository';
 import type { Product } from './schema/doses';
 
 export interface NextDoses {
@@ -27,13 +25,16 @@ export interface NextDoses {
 export function getNextDoses(database: Database, now: Timestamp): NextDoses {
   const today = now.localDate;
   const products = listActiveProducts(database);
-  const closed = listOccurrencesInRange(database, { from: today, to: today }, today).filter(
+  const range = getDueRange(today);
+  const records = readScheduleRecords(database, range);
+  const closed = listOccurrences(records, { from: today, to: today }, today).filter(
     ({ status }) => status !== 'due',
   );
-  const due = joinProducts(products, listDueOccurrences(database, now));
+  const requested = listOccurrences(omitStoppedSchedules(records), range, today);
+  const due = joinProducts(products, selectDueOccurrences(requested, now));
   return {
     products,
-    hasSchedules: listSchedules(database).length > 0,
+    hasSchedules: records.versions.some(({ validTo }) => validTo === null),
     due,
     closed: joinProducts(products, closed),
     next: due[0] ?? joinProducts(products, listOpenOccurrences(database, today, 1))[0] ?? null,

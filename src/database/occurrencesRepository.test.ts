@@ -1,21 +1,22 @@
 import { createTestJournal } from '../../test/support/createTestJournal';
-import { seedInjection, seedProduct } from '../../test/support/doseFixtures';
+import { seedInjection, seedProduct, VIAL } from '../../test/support/doseFixtures';
 import {
   DAILY,
   parseTimestamp,
   seedSchedule,
   seedTakenOccurrence,
 } from '../../test/support/scheduleFixtures';
-import { deleteInjection } from './injectionsRepository';
+import { computeAdherence } from '../domain/schedules/adherence';
+import { deleteInjection, insertInjectionsWithoutDeduction } from './injectionsRepository';
 import {
   findOccurrence,
-  findOpenOccurrence,
-  getAdherence,
   listDueOccurrences,
+  listOccurrencesInRange,
   listOpenOccurrences,
   skipOccurrence,
   unskipOccurrence,
 } from './occurrencesRepository';
+import { findMatchingOccurrence } from './scheduleLinksRepository';
 import { saveSchedule } from './schedulesRepository';
 
 const MONDAY = { scheduleId: 'schedule', scheduledFor: '2027-01-11T08:00' };
@@ -29,7 +30,8 @@ beforeEach(async () => {
 const getMondayStatus = (today) =>
   findOccurrence(database, MONDAY.scheduleId, MONDAY.scheduledFor, today).status;
 const findMatchedTime = (time) =>
-  findOpenOccurrence(database, 'vial', parseTimestamp(time))?.scheduledFor ?? null;
+  findMatchingOccurrence(database, { ...parseTimestamp(time), productId: 'vial' })?.scheduledFor ??
+  null;
 const listDueTimes = (time) =>
   listDueOccurrences(database, parseTimestamp(time)).map(({ scheduledFor }) => scheduledFor);
 
@@ -45,11 +47,10 @@ describe('status', () => {
   });
 
   test('due Monday and logged Tuesday counts as taken', () => {
-    const { scheduleId, scheduledFor } = findOpenOccurrence(
-      database,
-      'vial',
-      parseTimestamp('2027-01-12T09:00'),
-    );
+    const { scheduleId, scheduledFor } = findMatchingOccurrence(database, {
+      ...parseTimestamp('2027-01-12T09:00'),
+      productId: 'vial',
+    });
     seedInjection(database, { localDate: '2027-01-12', scheduleId, scheduledFor });
     expect(getMondayStatus('2027-01-12')).toBe('taken');
   });
@@ -58,6 +59,22 @@ describe('status', () => {
     deleteInjection(database, seedTakenOccurrence(database, MONDAY.scheduledFor));
     expect(getMondayStatus('2027-01-11')).toBe('due');
   });
+
+  test('deleting one of two doses of the day keeps its occurrence taken', () => {
+    const linkedId = seedTakenOccurrence(database, MONDAY.scheduledFor);
+    seedInjection(database, { localDate: '2027-01-11' });
+    deleteInjection(database, linkedId);
+    expect(getMondayStatus('2027-01-12')).toBe('taken');
+  });
+
+  test.each(['2027-01-11T22:00', '2027-01-12T09:00'])(
+    'a dose imported at %s counts as taken',
+    (time) => {
+      const dose = { id: 'imported', dose: 2.5, unit: 'mg', siteCode: null, notes: '' };
+      insertInjectionsWithoutDeduction(database, VIAL, [{ ...dose, ...parseTimestamp(time) }]);
+      expect(getMondayStatus('2027-01-13')).toBe('taken');
+    },
+  );
 
   test('undoing a skip reopens its occurrence', () => {
     skipOccurrence(database, MONDAY);
@@ -70,6 +87,17 @@ describe('matching a dose', () => {
   test('a daily dose taken after midnight fulfils the evening before', () => {
     seedSchedule(database, { recurrence: DAILY, time: '21:00' });
     expect(findMatchedTime('2027-01-12T00:30')).toBe('2027-01-11T21:00');
+  });
+
+  test("a morning dose fulfils its own day's evening rather than the missed one before", () => {
+    seedSchedule(database, { recurrence: DAILY, time: '21:00' });
+    expect(findMatchedTime('2027-01-12T08:00')).toBe('2027-01-12T21:00');
+  });
+
+  test('a dose fulfils the occurrence that was skipped on its day', () => {
+    seedSchedule(database);
+    skipOccurrence(database, MONDAY);
+    expect(findMatchedTime('2027-01-11T12:00')).toBe(MONDAY.scheduledFor);
   });
 
   test('a weekly dose taken the evening before fulfils the next day', () => {
@@ -107,6 +135,12 @@ describe('what is due', () => {
     expect(listDueTimes('2027-01-15T07:00')).toEqual(['2027-01-15T08:00']);
   });
 
+  test("a missed evening dose gives way to the product's morning dose", () => {
+    seedSchedule(database, { recurrence: DAILY });
+    seedSchedule(database, { scheduleId: 'evening', recurrence: DAILY, time: '20:00' });
+    expect(listDueTimes('2027-01-12T07:30')).toEqual(['2027-01-12T08:00', '2027-01-12T20:00']);
+  });
+
   test('a missed dose lapses once the next is taken early', () => {
     seedSchedule(database);
     seedTakenOccurrence(database, '2027-01-18T08:00');
@@ -129,13 +163,14 @@ describe('what is due', () => {
 
 describe('adherence', () => {
   const range = { from: '2027-01-01', to: '2027-01-31' };
+  const getAdherence = (today) => computeAdherence(listOccurrencesInRange(database, range, today));
 
   test('counts taken, skipped and overdue, but not what is still due', () => {
     seedSchedule(database, { recurrence: DAILY });
     skipOccurrence(database, MONDAY);
     seedTakenOccurrence(database, '2027-01-12T08:00');
     seedTakenOccurrence(database, '2027-01-13T08:00');
-    expect(getAdherence(database, range, '2027-01-15')).toEqual({
+    expect(getAdherence('2027-01-15')).toEqual({
       takenCount: 2,
       skippedCount: 1,
       missedCount: 1,
@@ -146,6 +181,6 @@ describe('adherence', () => {
 
   test('has no ratio before anything was due', () => {
     seedSchedule(database);
-    expect(getAdherence(database, range, '2027-01-11').ratio).toBeNull();
+    expect(getAdherence('2027-01-11').ratio).toBeNull();
   });
 });

@@ -3,20 +3,20 @@ import type { ProductDetails } from '../domain/doses/product';
 import { getAdjustedQuantity, type StockAdjustment } from '../domain/doses/stockStatus';
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
+import { prepareOnce } from './prepareOnce';
 import { findRecord } from './records';
 import { deleteProductSchedules } from './schedulesRepository';
 import { injections, products, type Product } from './schema/doses';
 
 const NAME_ORDER = sql`${products.name} COLLATE NOCASE`;
 
+const getActiveProductsQuery = prepareOnce((database) =>
+  database.select().from(products).where(isNull(products.deletedAt)).orderBy(NAME_ORDER).prepare(),
+);
+
 /** Lists the products that are not deleted, by name. */
 export function listActiveProducts(database: Database): Product[] {
-  return database
-    .select()
-    .from(products)
-    .where(isNull(products.deletedAt))
-    .orderBy(NAME_ORDER)
-    .all();
+  return getActiveProductsQuery(database).all();
 }
 
 /** Includes deleted products, which history still names. */

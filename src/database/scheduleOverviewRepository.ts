@@ -2,8 +2,9 @@ import { listNextOccurrences, type Occurrence } from '../domain/schedules/occurr
 import type { ScheduleVersion } from '../domain/schedules/scheduleRule';
 import { getTrailingRange, type LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
-import { listOccurrencesInRange, readFutureRecords } from './occurrencesRepository';
+import { listOccurrencesInRange } from './occurrencesRepository';
 import { listAllProducts } from './productsRepository';
+import { readFutureRecords } from './scheduleRecordsRepository';
 import { listSchedules } from './schedulesRepository';
 import type { Product } from './schema/doses';
 

@@ -9,15 +9,15 @@ import {
   seedSchedule,
   seedTakenOccurrence,
 } from '../../test/support/scheduleFixtures';
+import { computeAdherence } from '../domain/schedules/adherence';
 import { addDays } from '../domain/time/localDate';
 import {
-  getAdherence,
   listOccurrencesInRange,
   listOpenOccurrences,
   skipOccurrence,
 } from './occurrencesRepository';
 import { deleteProduct } from './productsRepository';
-import { deleteSchedule, listSchedules, saveSchedule } from './schedulesRepository';
+import { deleteSchedule, listSchedules, saveSchedule, saveSchedules } from './schedulesRepository';
 
 const TODAY = '2027-01-11';
 const PAST = { from: '2026-12-01', to: '2027-01-10' };
@@ -55,7 +55,8 @@ describe.each([
 
   test('keeps adherence', () => {
     changeSchedule(schedule);
-    expect(getAdherence(database, { ...PAST, to: TODAY }, TODAY).ratio).toBe(1 / 4);
+    const occurrences = listOccurrencesInRange(database, { ...PAST, to: TODAY }, TODAY);
+    expect(computeAdherence(occurrences).ratio).toBe(1 / 4);
   });
 });
 
@@ -82,6 +83,12 @@ test('a new schedule counts the dose that was already logged today', () => {
   seedInjection(database, { localDate: TODAY });
   seedSchedule(database);
   expect(listNextTimes(1)).toEqual(['2027-01-18T08:00']);
+});
+
+test('of two new times, the nearer one counts the dose that was already logged today', () => {
+  seedInjection(database, { localDate: TODAY, localTime: '19:30' });
+  saveSchedules(database, [SCHEDULE, { ...SCHEDULE, scheduleId: 'evening', time: '20:00' }], TODAY);
+  expect(listNextTimes(2)).toEqual(['2027-01-11T08:00', '2027-01-18T08:00']);
 });
 
 test('a start date in the past makes nothing overdue', () => {

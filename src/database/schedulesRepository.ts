@@ -1,13 +1,9 @@
 import { and, between, eq, gte, isNull, lte, max, or } from 'drizzle-orm';
 import { splitLocalDateTime } from '../domain/schedules/localDateTime';
-import { listRecurrenceTimes } from '../domain/schedules/recurrence';
-import {
-  getActiveRange,
-  type ScheduleRule,
-  type ScheduleVersion,
-} from '../domain/schedules/scheduleRule';
+import type { ScheduleRule, ScheduleVersion } from '../domain/schedules/scheduleRule';
 import { addDays, type DateRange, type LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
+import { linkUnscheduledDoses } from './scheduleLinksRepository';
 import { injections } from './schema/doses';
 import { scheduleVersions, skippedOccurrences } from './schema/schedules';
 
@@ -79,37 +75,24 @@ function truncateVersions(database: Database, scheduleId: string, changeDate: Lo
     .run();
 }
 
-/** Links a dose that was logged today without a schedule, so that it is not asked for again. */
-function linkUnscheduledDose(database: Database, version: ScheduleVersion, today: LocalDate): void {
-  const range = getActiveRange(version, { from: today, to: today });
-  const [scheduledFor] = range ? listRecurrenceTimes(version, range, 1) : [];
-  const injection = database
-    .select({ id: injections.id })
-    .from(injections)
-    .where(
-      and(
-        eq(injections.productId, version.productId),
-        eq(injections.localDate, today),
-        isNull(injections.scheduleId),
-      ),
-    )
-    .get();
-  if (scheduledFor === undefined || injection === undefined) return;
-  database
-    .update(injections)
-    .set({ scheduleId: version.scheduleId, scheduledFor })
-    .where(eq(injections.id, injection.id))
-    .run();
+/** Creates, edits, pauses or resumes `schedules`, each from its `getChangeDate`. */
+export function saveSchedules(database: Database, schedules: Schedule[], today: LocalDate): void {
+  for (const schedule of schedules) {
+    const validFrom = getChangeDate(database, schedule.scheduleId, today);
+    truncateVersions(database, schedule.scheduleId, validFrom);
+    database
+      .insert(scheduleVersions)
+      .values({ ...schedule, validFrom, validTo: null })
+      .run();
+  }
+  // A dose that was logged earlier today fulfils the nearest of all the saved times.
+  for (const { productId } of schedules) {
+    linkUnscheduledDoses(database, productId, { from: today, to: today });
+  }
 }
 
-/** Creates, edits, pauses or resumes a schedule. Returns the day from which `schedule` applies. */
-export function saveSchedule(database: Database, schedule: Schedule, today: LocalDate): LocalDate {
-  const validFrom = getChangeDate(database, schedule.scheduleId, today);
-  const version = { ...schedule, validFrom, validTo: null };
-  truncateVersions(database, schedule.scheduleId, validFrom);
-  database.insert(scheduleVersions).values(version).run();
-  linkUnscheduledDose(database, version, today);
-  return validFrom;
+export function saveSchedule(database: Database, schedule: Schedule, today: LocalDate): void {
+  saveSchedules(database, [schedule], today);
 }
 
 /** Ends a schedule. Its past occurrences still count toward adherence. */

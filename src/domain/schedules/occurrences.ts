@@ -31,6 +31,7 @@ export interface Occurrence extends OccurrenceKey {
 
 /** The stored rows from which occurrences follow. The ids come from `toOccurrenceId`. */
 export interface ScheduleRecords {
+  /** Includes each schedule's current version. */
   versions: ScheduleVersion[];
   injectionIdsByOccurrenceId: Map<string, string>;
   skippedOccurrenceIds: Set<string>;
@@ -45,13 +46,18 @@ export function isOpen({ status }: Occurrence): boolean {
 }
 
 /** A paused or deleted schedule asks for nothing, not even a dose that is overdue or reopened. */
-export function omitStoppedSchedules(
-  records: ScheduleRecords,
-  currentVersions: ScheduleVersion[],
-): ScheduleRecords {
-  const versions = records.versions.filter(({ scheduleId }) =>
-    currentVersions.some((current) => current.scheduleId === scheduleId && !current.isPaused),
+export function omitStoppedSchedules(records: ScheduleRecords): ScheduleRecords {
+  const runningIds = new Set(
+    records.versions
+      .filter(({ validTo, isPaused }) => validTo === null && !isPaused)
+      .map(({ scheduleId }) => scheduleId),
   );
+  const versions = records.versions.filter(({ scheduleId }) => runningIds.has(scheduleId));
+  return { ...records, versions };
+}
+
+export function selectProductRecords(records: ScheduleRecords, productId: string): ScheduleRecords {
+  const versions = records.versions.filter((version) => version.productId === productId);
   return { ...records, versions };
 }
 

@@ -61,14 +61,3 @@ export function getActiveRange(version: ScheduleVersion, range: DateRange): Date
   );
   return version.isPaused || from > to ? null : { from, to };
 }
-
-/** Returns the first dose of `version` in `range`, then each change within it. */
-export function listDoseSteps(version: ScheduleVersion, range: DateRange): DoseStep[] {
-  const activeRange = getActiveRange(version, range);
-  if (activeRange === null) return [];
-  const { from, to } = activeRange;
-  return [
-    { startsOn: from, dose: getDoseOnDate(version, from) },
-    ...version.doseChanges.filter(({ startsOn }) => startsOn > from && startsOn <= to),
-  ];
-}

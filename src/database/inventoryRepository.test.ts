@@ -1,15 +1,14 @@
 import { createTestJournal } from '../../test/support/createTestJournal';
 import { seedProduct } from '../../test/support/doseFixtures';
 import { DAILY, seedSchedule, seedTakenOccurrence } from '../../test/support/scheduleFixtures';
-import { getProduct } from './productsRepository';
-import { getStockForecast } from './stockForecastRepository';
+import { getInventoryItem } from './inventoryRepository';
 
 let database;
 beforeEach(async () => {
   ({ database } = await createTestJournal());
 });
 
-const getForecast = () => getStockForecast(database, getProduct(database, 'vial'), '2027-01-11');
+const getForecast = () => getInventoryItem(database, 'vial', '2027-01-11').forecast;
 
 test.each([
   ['whole doses', 11, {}, { dosesLeft: 4, lastsUntil: '2027-02-01' }],
