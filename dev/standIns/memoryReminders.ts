@@ -18,7 +18,10 @@ export function createMemoryReminders(): MemoryReminders {
 
   async function getPermissions(): Promise<ReminderPermissions> {
     const { isPermissionDenied } = conditionsStore.getState();
-    return { notifications: isPermissionDenied ? 'denied' : 'granted', isExactTimingAllowed: true };
+    return {
+      notifications: isPermissionDenied ? 'denied' : 'granted',
+      isExactTimingAllowed: !isPermissionDenied,
+    };
   }
 
   return {

@@ -2,6 +2,7 @@ import { VIAL } from '../../../test/support/doseFixtures';
 import { SCHEDULE } from '../../../test/support/scheduleFixtures';
 import { createTestFormatter } from '../../../test/support/testLocale';
 import {
+  appendTime,
   createScheduleSchema,
   getEditedScheduleValues,
   getNewScheduleValues,
@@ -21,7 +22,9 @@ test('a new schedule proposes no dose', () => {
 });
 
 test('an interval accepts a decimal comma', () => {
-  expect(parseValues({ recurrenceKind: 'interval', intervalDays: '3,5' }).data.recurrence).toEqual({
+  expect(
+    parseValues({ recurrenceKind: 'interval', intervalDays: '3,5' }).data[0].recurrence,
+  ).toEqual({
     kind: 'interval',
     intervalDays: 3.5,
   });
@@ -36,6 +39,7 @@ test.each([
   [{ dose: '0' }, 'dose'],
   [{ unit: 'IU' }, 'unit'],
   [{ weekdays: [] }, 'weekdays'],
+  [{ times: ['08:00', '08:00'] }, 'times'],
   [{ endsOn: '2027-01-10' }, 'endsOn'],
   [{ hasCycle: true, onWeeks: '1.5', offWeeks: '2' }, 'onWeeks'],
   [{ doseChanges: createChanges(null) }, 'doseChanges.0.startsOn'],
@@ -44,6 +48,10 @@ test.each([
   [{ doseChanges: createChanges('2027-02-01', '2027-02-01') }, 'doseChanges.1.startsOn'],
 ])('%j is rejected at %s', (overrides, path) => {
   expect(listErrorPaths(overrides)).toEqual([path]);
+});
+
+test('an added time differs from the others', () => {
+  expect(appendTime(['21:00'])).toEqual(['21:00', '15:00']);
 });
 
 test('hidden fields are not validated', () => {
@@ -56,7 +64,7 @@ test('an untouched form gives back its rule', () => {
     cycle: { onWeeks: 8, offWeeks: 4 },
     doseChanges: [{ startsOn: '2027-02-01', dose: 0.125 }],
   };
-  expect(schema.parse(getEditedScheduleValues(rule, TODAY, formatter))).toEqual(rule);
+  expect(schema.parse(getEditedScheduleValues(rule, TODAY, formatter))).toEqual([rule]);
 });
 
 test('a past dose change becomes the edited dose', () => {

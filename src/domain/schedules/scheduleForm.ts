@@ -9,8 +9,10 @@ import type { LocalTime } from '../time/timestamp';
 import { getDoseOnDate, type Recurrence, type ScheduleRule } from './scheduleRule';
 
 export const MAX_DOSE_CHANGE_COUNT = 24;
+export const MAX_TIME_COUNT = 4;
 
 const DEFAULT_TIME = '09:00';
+const ADDED_TIMES = ['21:00', '15:00', '12:00', DEFAULT_TIME];
 const MAX_INTERVAL_DAYS = 365;
 const MAX_CYCLE_WEEKS = 52;
 const INTERVAL_MESSAGE = `Enter whole or half days, from 1 to ${MAX_INTERVAL_DAYS}.`;
@@ -23,7 +25,8 @@ export interface ScheduleFormValues {
   recurrenceKind: Recurrence['kind'];
   weekdays: number[];
   intervalDays: string;
-  time: LocalTime;
+  /** Each time is saved as a schedule of its own. */
+  times: LocalTime[];
   startsOn: LocalDate;
   endsOn: LocalDate | null;
   hasCycle: boolean;
@@ -47,7 +50,7 @@ export function getNewScheduleValues(
     recurrenceKind: 'weekdays',
     weekdays: [getWeekday(today)],
     intervalDays: '',
-    time: DEFAULT_TIME,
+    times: [DEFAULT_TIME],
     startsOn: today,
     endsOn: null,
     hasCycle: false,
@@ -71,7 +74,7 @@ export function getEditedScheduleValues(
     recurrenceKind: recurrence.kind,
     weekdays: recurrence.kind === 'weekdays' ? recurrence.weekdays : [],
     intervalDays: formatInput(recurrence.kind === 'interval' ? recurrence.intervalDays : null),
-    time,
+    times: [time],
     startsOn,
     endsOn,
     hasCycle: cycle !== null,
@@ -83,12 +86,17 @@ export function getEditedScheduleValues(
   };
 }
 
-/** Only the fields that the form shows are validated: hidden ones keep their text. */
+/** Returns `times` with one more, which differs from them while they are fewer than `MAX_TIME_COUNT`. */
+export function appendTime(times: LocalTime[]): LocalTime[] {
+  return [...times, ADDED_TIMES.find((time) => !times.includes(time)) ?? DEFAULT_TIME];
+}
+
+/** Gives one rule for each time. Hidden fields are not validated, and keep their text. */
 export function createScheduleSchema(
   products: FormProduct[],
   today: LocalDate,
   { locale }: Formatter,
-): z.ZodType<ProductRule, ScheduleFormValues> {
+): z.ZodType<ProductRule[], ScheduleFormValues> {
   const separator = locale.decimalSeparator;
   const doseSchema = createDecimalSchema(separator, 'Enter a dose.').pipe(amountSchema);
   const intervalSchema = createDecimalSchema(separator, INTERVAL_MESSAGE).refine(
@@ -131,7 +139,7 @@ export function createScheduleSchema(
       return date;
     }
 
-    const { unit, time, startsOn, endsOn } = values;
+    const { unit, times, startsOn, endsOn } = values;
     const product = products.find(({ id }) => id === values.productId);
     if (product && !listConvertibleUnits(product).includes(unit)) {
       rejectField(['unit'], 'Choose a unit.');
@@ -139,12 +147,12 @@ export function createScheduleSchema(
     if (endsOn !== null && endsOn < startsOn) {
       rejectField(['endsOn'], 'The end cannot be before the start.');
     }
-    return {
+    if (new Set(times).size < times.length) rejectField(['times'], 'Choose different times.');
+    const rule = {
       productId: product?.id ?? rejectField(['productId'], 'Choose a product.'),
       dose: parseField(['dose'], doseSchema, values.dose),
       unit,
       recurrence: parseRecurrence(),
-      time,
       startsOn,
       endsOn,
       cycle: values.hasCycle
@@ -158,5 +166,6 @@ export function createScheduleSchema(
         dose: parseField(['doseChanges', index, 'dose'], doseSchema, change.dose),
       })),
     };
+    return times.map((time) => ({ ...rule, time }));
   });
 }

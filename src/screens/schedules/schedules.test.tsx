@@ -54,6 +54,35 @@ describe('the form', () => {
     ]);
   });
 
+  test('saves a schedule for each time of day', async () => {
+    const { services, database } = await openSchedules();
+    await pressControl('Add first schedule');
+    await fillField('Dose', '2.5');
+    await pressControl('Add another time');
+    await pickDateOrTime(services, 'Time 2', '20:00');
+    await pressControl('Save schedule');
+    expect(listSchedules(database)).toMatchObject([{ time: '09:00' }, { time: '20:00' }]);
+  });
+
+  test('adds a time to a saved schedule', async () => {
+    const { database } = await openSchedules(seedSchedule);
+    await pressControl('Edit the schedule of BPC-157');
+    await pressControl('Add another time');
+    await pressControl('Save schedule');
+    expect(listSchedules(database)).toMatchObject([
+      { scheduleId: 'schedule', time: '08:00' },
+      { time: '21:00' },
+    ]);
+  });
+
+  test('selects every day with one tap', async () => {
+    await openSchedules(seedSchedule);
+    await pressControl('Edit the schedule of BPC-157');
+    await pressControl('Daily');
+    await pressControl('Save schedule');
+    expect(await screen.findByText('Every day at 08:00')).toBeOnTheScreen();
+  });
+
   test('previews the next doses', async () => {
     await openSchedules();
     await pressControl('Add first schedule');

@@ -26,7 +26,7 @@ const PREVIEW_COUNT = 4;
 
 interface NextDosesCardProps {
   control: ScheduleControl;
-  schema: z.ZodType<ProductRule>;
+  schema: z.ZodType<ProductRule[]>;
   /** Null for a new schedule. */
   schedule: ScheduleVersion | null;
 }
@@ -44,15 +44,21 @@ export function NextDosesCard({
   const formatter = useFormatter();
   const today = useToday();
   const from = useJournalQuery(getFirstDate, schedule?.scheduleId ?? null, today);
-  const rule = schema.safeParse(useWatch({ control })).data;
+  const rules = schema.safeParse(useWatch({ control })).data ?? [];
+  // The rules differ only in their time.
+  const [rule] = rules;
   if (!rule) return null;
 
   const range = { from, to: rule.endsOn ?? MAX_LOCAL_DATE };
-  const times = listRecurrenceTimes(rule, range, PREVIEW_COUNT).map(splitLocalDateTime);
+  const times = rules
+    .flatMap((timeRule) => listRecurrenceTimes(timeRule, range, PREVIEW_COUNT))
+    .sort()
+    .slice(0, PREVIEW_COUNT)
+    .map(splitLocalDateTime);
   return (
     <ModuleCard label={schedule?.isPaused ? 'Once resumed' : 'Next doses'} icon="calendar">
       {times.map((time) => (
-        <Row key={time.localDate} justify="space-between" accessible>
+        <Row key={time.localDate + time.localTime} justify="space-between" accessible>
           <AppText color="secondary">{describeOccurrenceTime(time, today, formatter)}</AppText>
           <AppText variant="bodyStrong">
             {formatDose(formatter, { dose: getDoseOnDate(rule, time.localDate), unit: rule.unit })}

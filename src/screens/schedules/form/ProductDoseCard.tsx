@@ -12,7 +12,7 @@ import { FORM_NAMES } from '../../../domain/doses/product';
 import type { ProductRule, ScheduleFormValues } from '../../../domain/schedules/scheduleForm';
 
 interface ProductDoseCardProps {
-  form: UseFormReturn<ScheduleFormValues, unknown, ProductRule>;
+  form: UseFormReturn<ScheduleFormValues, unknown, ProductRule[]>;
   products: Product[];
   /** A saved schedule keeps its product, because its past occurrences belong to it. */
   isProductFixed: boolean;

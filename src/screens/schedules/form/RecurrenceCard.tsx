@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
-import { TimeBox } from '../../../components/forms/DateTimeBoxes';
-import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScheduleControl } from './scheduleControl';
+import { TimesField } from './TimesField';
 import { WeekdaysField } from './WeekdaysField';
 
 const RECURRENCE_OPTIONS = [
@@ -17,7 +16,6 @@ const RECURRENCE_OPTIONS = [
 export function RecurrenceCard({ control }: { control: ScheduleControl }): ReactElement {
   const { formatInput } = useFormatter();
   const recurrenceKind = useWatch({ control, name: 'recurrenceKind' });
-  const { field: timeField } = useController({ control, name: 'time' });
   return (
     <Card>
       <ChoiceField
@@ -39,9 +37,7 @@ export function RecurrenceCard({ control }: { control: ScheduleControl }): React
           isNumeric
         />
       )}
-      <Field label="Time">
-        <TimeBox label="Time" value={timeField.value} onChange={timeField.onChange} />
-      </Field>
+      <TimesField control={control} />
     </Card>
   );
 }

@@ -3,7 +3,12 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import type { ToastContent } from '../../../components/overlays/showToast';
 import { Screen } from '../../../components/screen/Screen';
 import { listActiveProducts } from '../../../database/productsRepository';
-import { deleteSchedule, findSchedule, saveSchedule } from '../../../database/schedulesRepository';
+import {
+  deleteSchedule,
+  findSchedule,
+  getChangeDate,
+  saveSchedules,
+} from '../../../database/schedulesRepository';
 import type { Product } from '../../../database/schema/doses';
 import {
   createScheduleSchema,
@@ -47,14 +52,17 @@ function ScheduleForm({ scheduleId, productId, products }: ScheduleFormProps): R
   });
   const form = useRecordForm(schema, initialValues);
 
-  function saveForm(rule: ProductRule): ToastContent {
-    const identity = {
-      scheduleId: schedule?.scheduleId ?? generateId(),
+  function saveForm(rules: ProductRule[]): ToastContent {
+    // The edited schedule takes the first time, and each further time starts a new one.
+    const schedules = rules.map((rule, index) => ({
+      ...rule,
+      scheduleId: schedule && index === 0 ? schedule.scheduleId : generateId(),
       isPaused: schedule?.isPaused ?? false,
-    };
-    const validFrom = journal.write((database) =>
-      saveSchedule(database, { ...rule, ...identity }, today),
-    );
+    }));
+    const validFrom = schedule
+      ? getChangeDate(journal.database, schedule.scheduleId, today)
+      : today;
+    journal.write((database) => saveSchedules(database, schedules, today));
     void reminderStore.getState().requestPermission();
     if (validFrom === today) return { message: 'Schedule saved' };
     const date = formatter.formatDate(validFrom, 'weekdayAndDate');

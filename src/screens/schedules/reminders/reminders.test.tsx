@@ -112,6 +112,29 @@ test("the banner leads to the phone's settings", async () => {
   expect(services.device.openSystemSettings).toHaveBeenCalled();
 });
 
+describe('without exact timing', () => {
+  async function openSettings() {
+    conditionsStore.setState({ isPermissionDenied: true });
+    const { services } = await renderSchedule();
+    await pressControl('Settings');
+    return services;
+  }
+
+  test("Settings leads to the phone's alarm permission", async () => {
+    const { reminders } = await openSettings();
+    jest.spyOn(reminders, 'openExactTimingSettings');
+    await pressControl(/^Allow exact timing/);
+    expect(reminders.openExactTimingSettings).toHaveBeenCalled();
+  });
+
+  test('the row disappears when the user returns with the permission', async () => {
+    const services = await openSettings();
+    conditionsStore.setState({ isPermissionDenied: false });
+    await backgroundApp(services, 1000);
+    expect(screen.queryByText('Allow exact timing')).toBeNull();
+  });
+});
+
 test('a failure to queue offers Retry', async () => {
   const services = createTestServices();
   jest
