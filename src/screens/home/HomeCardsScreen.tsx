@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/lists/ListCard';
 import { SwitchRow } from '../../components/lists/SwitchRow';
 import { Screen } from '../../components/screen/Screen';
 import { Row, Stack } from '../../components/Stack';
-import { moveHomeCard, type HomeCardId } from '../../domain/settings/homeCards';
+import { HOME_CARD_IDS, moveHomeCard, type HomeCardId } from '../../domain/settings/homeCards';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/layout';
 import { HOME_CARDS } from './homeCards';
@@ -13,6 +15,8 @@ export function HomeCardsScreen(): ReactElement {
   const order = useSetting('homeCardOrder');
   const hiddenIds = useSetting('hiddenHomeCards');
   const updateSettings = useUpdateSettings();
+  const isCustomized =
+    hiddenIds.length > 0 || order.some((cardId, index) => cardId !== HOME_CARD_IDS[index]);
 
   function setCardVisibility(cardId: HomeCardId, isVisible: boolean): void {
     const otherIds = hiddenIds.filter((id) => id !== cardId);
@@ -38,6 +42,7 @@ export function HomeCardsScreen(): ReactElement {
               isDisabled={index === order.length - 1}
               onPress={() => updateSettings({ homeCardOrder: moveHomeCard(order, cardId, 1) })}
             />
+            <Icon name={HOME_CARDS[cardId].icon} size={18} color={HOME_CARDS[cardId].tone} />
             <Stack isFlexible style={{ marginLeft: SPACING.sm }}>
               <SwitchRow
                 title={HOME_CARDS[cardId].label}
@@ -48,6 +53,13 @@ export function HomeCardsScreen(): ReactElement {
           </Row>
         ))}
       </ListCard>
+      {isCustomized && (
+        <Button
+          label="Reset cards"
+          icon="refresh"
+          onPress={() => updateSettings({ homeCardOrder: [...HOME_CARD_IDS], hiddenHomeCards: [] })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { Row, Stack } from '../../components/Stack';
+import { isJournalEmpty } from '../../database/homeRepository';
 import { arrangeHomeCards, type HomeCardId } from '../../domain/settings/homeCards';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useJournalQuery } from '../../hooks/useJournalQuery';
 import { useSetting } from '../../hooks/useSettings';
 import { useGreeting, useToday } from '../../hooks/useTime';
 import { BackupReminderBanner } from '../security/BackupReminderBanner';
 import { HOME_CARDS } from './homeCards';
-import { NewEntrySheet } from './NewEntrySheet';
+import { NewEntryButton } from './NewEntryButton';
 
 function HomeCard({ cardId }: { cardId: HomeCardId }): ReactElement {
   const { Card } = HOME_CARDS[cardId];
@@ -35,16 +37,16 @@ export function HomeScreen(): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
   const greeting = useGreeting();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isEmpty = useJournalQuery(isJournalEmpty);
   const hiddenCardIds = useSetting('hiddenHomeCards');
   const cardIds = useSetting('homeCardOrder').filter((id) => !hiddenCardIds.includes(id));
   return (
     <Screen
-      title={greeting}
+      title={isEmpty ? 'Welcome' : greeting}
       subtitle={formatter.formatDate(today, 'long')}
       actions={
         <>
-          <IconButton icon="add" label="New entry" onPress={() => setIsSheetOpen(true)} />
+          <NewEntryButton />
           <IconButton
             icon="settings-outline"
             label="Settings"
@@ -65,7 +67,6 @@ export function HomeScreen(): ReactElement {
         style={{ alignSelf: 'center' }}
         onPress={() => navigation.navigate('HomeCards')}
       />
-      {isSheetOpen && <NewEntrySheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }
