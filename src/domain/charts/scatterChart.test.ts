@@ -29,3 +29,12 @@ test('points with one x have no fit line', () => {
     ]),
   ).toBeUndefined();
 });
+
+test('the fit line ends where it leaves the extent of the values', () => {
+  const { points } = findFitLine([
+    [0, 1],
+    [1, 5],
+    [2, 5],
+  ]);
+  expect(points[1]).toEqual({ x: expect.closeTo(5 / 3), y: 5 });
+});

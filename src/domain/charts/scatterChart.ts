@@ -1,4 +1,4 @@
-import { linearRegression, linearRegressionLine } from 'simple-statistics';
+import { linearRegression } from 'simple-statistics';
 import type { ChartColor, ChartDescription, Layer, Point } from './chartDescription';
 import { getExtent } from './valueScale';
 import { createNumberAxis } from './xAxes';
@@ -16,15 +16,23 @@ interface ScatterOptions {
   axes?: { x: ScatterAxis; y: ScatterAxis & { minStep?: number } };
 }
 
+/** The ends of the least-squares line, cut off where it leaves the y extent of `points`. */
+function createFitLine(points: Point[]): Point[] {
+  const { m: slope, b: intercept } = linearRegression(points.map(({ x, y }) => [x, y]));
+  const [minY, maxY] = getExtent(points.map(({ y }) => y));
+  return getExtent(points.map(({ x }) => x)).map((x) => {
+    const fittedY = slope * x + intercept;
+    const y = Math.min(Math.max(fittedY, minY), maxY);
+    return { x: y === fittedY || slope === 0 ? x : (y - intercept) / slope, y };
+  });
+}
+
 /** Points over a numeric x-axis, with their least-squares line where one exists. */
 export function createScatterChart(options: ScatterOptions): ChartDescription {
   const { points, color, summary, axes } = options;
   const [minX, maxX] = points.length > 0 ? getExtent(points.map(({ x }) => x)) : [0, 0];
   const layers: Layer[] = [{ type: 'points', points, color, size: 'medium' }];
-  if (minX < maxX) {
-    const predictY = linearRegressionLine(linearRegression(points.map(({ x, y }) => [x, y])));
-    layers.push({ type: 'line', color, points: [minX, maxX].map((x) => ({ x, y: predictY(x) })) });
-  }
+  if (minX < maxX) layers.push({ type: 'line', color, points: createFitLine(points) });
   return {
     summary,
     layers,

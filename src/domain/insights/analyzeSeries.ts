@@ -38,3 +38,14 @@ export function analyzeSeries(series: InsightSeries[]): Analysis {
     })),
   };
 }
+
+/**
+ * The strongest consistent insight. It skips pairs of two products: products that are taken
+ * together correlate almost perfectly, which only restates the user's own routine.
+ */
+export function findTopInsight({ insights }: Analysis): JournalInsight | undefined {
+  return insights.find(
+    ({ evidence, seriesA, seriesB }) =>
+      evidence === 'consistent' && (seriesA.kind !== 'dose' || seriesB.kind !== 'dose'),
+  );
+}

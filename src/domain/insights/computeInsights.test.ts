@@ -68,22 +68,27 @@ test('insights are ranked by absolute r', () => {
 
 test('r agrees with simple-statistics on series with gaps', () => {
   fc.assert(
-    fc.property(fc.integer(), fc.integer({ min: 40, max: 365 }), (seed, dayCount) => {
-      const random = createRandom(seed);
-      const base = createNoise(random, dayCount);
-      const addGaps = (values) => values.map((value) => (random.drawBoolean(0.2) ? null : value));
-      const values = {
-        a: addGaps(base.map((value) => 8000 + 2000 * value)),
-        b: addGaps([0, ...base].map((value) => 86 + value + random.drawNormal(0, 0.5))),
-      };
-      const [{ metricA, metricB, lagDays, r }] = computeForValues(values.a, values.b);
-      const points = listPairedValues(values[metricA], values[metricB], lagDays);
-      const expected = sampleCorrelation(
-        points.map(({ x }) => x),
-        points.map(({ y }) => y),
-      );
-      expect(Math.abs(r - expected)).toBeLessThan(1e-9);
-    }),
+    fc.property(
+      fc.integer(),
+      fc.constantFrom([40, 0.2], [365, 0.2], [365, 0.6]),
+      (seed, [dayCount, gapRatio]) => {
+        const random = createRandom(seed);
+        const base = createNoise(random, dayCount);
+        const addGaps = (values) =>
+          values.map((value) => (random.drawBoolean(gapRatio) ? null : value));
+        const values = {
+          a: addGaps(base.map((value) => 8000 + 2000 * value)),
+          b: addGaps([0, ...base].map((value) => 86 + value + random.drawNormal(0, 0.5))),
+        };
+        const [{ metricA, metricB, lagDays, r }] = computeForValues(values.a, values.b);
+        const points = listPairedValues(values[metricA], values[metricB], lagDays);
+        const expected = sampleCorrelation(
+          points.map(({ x }) => x),
+          points.map(({ y }) => y),
+        );
+        expect(Math.abs(r - expected)).toBeLessThan(1e-9);
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -3,8 +3,8 @@ export interface CenteredSeries {
   /** 0 on a missing day, so that the day adds nothing to a sum. */
   values: number[];
   isPresent: boolean[];
+  presentIndexes: number[];
   missingIndexes: number[];
-  count: number;
   sumOfSquares: number;
 }
 
@@ -26,37 +26,55 @@ export function centerSeries(dailyValues: (number | null)[]): CenteredSeries {
   const presentValues = dailyValues.filter((value) => value !== null);
   const mean = presentValues.reduce((sum, value) => sum + value, 0) / presentValues.length;
   const values = dailyValues.map((value) => (value === null ? 0 : value - mean));
+  const indexes = [...dailyValues.keys()];
   return {
     values,
     isPresent: dailyValues.map((value) => value !== null),
-    missingIndexes: [...dailyValues.keys()].filter((index) => dailyValues[index] === null),
-    count: presentValues.length,
+    presentIndexes: indexes.filter((index) => dailyValues[index] !== null),
+    missingIndexes: indexes.filter((index) => dailyValues[index] === null),
     sumOfSquares: values.reduce((sum, value) => sum + value * value, 0),
   };
 }
 
-/**
- * Sums `series` over the days on which `partner` has a value `offset` days later. It subtracts the
- * few unpaired days from the totals, because a pass over every day is too slow without a JIT.
- */
-function sumPairedDays(series: CenteredSeries, partner: CenteredSeries, offset: number): Moments {
-  let { count, sumOfSquares } = series;
+/** Sums `series` over the days that lie `offset` days before each of `indexes`. */
+function sumDays(
+  { values, isPresent }: CenteredSeries,
+  indexes: number[],
+  offset: number,
+): Moments {
+  let count = 0;
   let sum = 0;
-
-  function excludeDay(index: number): void {
-    if (!series.isPresent[index]) return;
-    const value = series.values[index] ?? 0;
-    count -= 1;
-    sum -= value;
-    sumOfSquares -= value * value;
-  }
-
-  for (const partnerIndex of partner.missingIndexes) excludeDay(partnerIndex - offset);
-  for (let index = 0; index < -offset; index += 1) excludeDay(index);
-  for (let index = partner.values.length - offset; index < series.values.length; index += 1) {
-    excludeDay(index);
+  let sumOfSquares = 0;
+  for (const index of indexes) {
+    if (!isPresent[index - offset]) continue;
+    const value = values[index - offset] ?? 0;
+    count += 1;
+    sum += value;
+    sumOfSquares += value * value;
   }
   return { count, sum, sumOfSquares };
+}
+
+/**
+ * Sums `series` over the days on which `partner` has a value `offset` days later. A pass over every
+ * day is too slow without a JIT, so it visits the paired or the unpaired days, whichever are fewer.
+ */
+function sumPairedDays(series: CenteredSeries, partner: CenteredSeries, offset: number): Moments {
+  if (partner.presentIndexes.length <= partner.missingIndexes.length) {
+    return sumDays(series, partner.presentIndexes, offset);
+  }
+  const absentIndexes = [...partner.missingIndexes];
+  for (let index = offset; index < 0; index += 1) absentIndexes.push(index);
+  for (let index = partner.values.length; index < series.values.length + offset; index += 1) {
+    absentIndexes.push(index);
+  }
+  const unpaired = sumDays(series, absentIndexes, offset);
+  return {
+    count: series.presentIndexes.length - unpaired.count,
+    // The sum over all days is 0, because the series is centered.
+    sum: -unpaired.sum,
+    sumOfSquares: series.sumOfSquares - unpaired.sumOfSquares,
+  };
 }
 
 /** Returns the sum of squared deviations of the paired days, or null if they are constant. */
@@ -65,10 +83,10 @@ function getSpread(series: CenteredSeries, { count, sum, sumOfSquares }: Moments
   return spread > series.sumOfSquares * CONSTANT_VARIANCE_RATIO ? spread : null;
 }
 
-function sumProducts(valuesA: number[], valuesB: number[], lagDays: number): number {
-  const dayCount = Math.min(valuesA.length, valuesB.length - lagDays);
+function sumProducts(seriesA: CenteredSeries, seriesB: CenteredSeries, lagDays: number): number {
+  const [valuesA, valuesB] = [seriesA.values, seriesB.values];
   let sum = 0;
-  for (let index = 0; index < dayCount; index += 1) {
+  for (const index of seriesA.presentIndexes) {
     sum += (valuesA[index] ?? 0) * (valuesB[index + lagDays] ?? 0);
   }
   return sum;
@@ -90,7 +108,6 @@ export function correlateSeries(
   const spreadA = getSpread(seriesA, momentsA);
   const spreadB = getSpread(seriesB, momentsB);
   if (spreadA === null || spreadB === null) return null;
-  const covariation =
-    sumProducts(seriesA.values, seriesB.values, lagDays) - (momentsA.sum * momentsB.sum) / n;
+  const covariation = sumProducts(seriesA, seriesB, lagDays) - (momentsA.sum * momentsB.sum) / n;
   return { r: Math.min(Math.max(covariation / Math.sqrt(spreadA * spreadB), -1), 1), n };
 }

@@ -36,19 +36,26 @@ function getAxisUnit(series: InsightSeries, { weightUnit, volumeUnit }: Formatte
   }
 }
 
-/** A share of each axis' extent. */
+/** A share of the axis' extent. */
 const JITTER_RATIO = 0.12;
+/** An axis with more distinct values than this spreads its points by itself. */
+const MAX_DISCRETE_VALUE_COUNT = 10;
 
-/** Spreads the points a little, since equal ratings or doses would hide one another. */
+function getJitterWidth(values: number[]): number {
+  if (new Set(values).size > MAX_DISCRETE_VALUE_COUNT) return 0;
+  const [min, max] = getExtent(values);
+  return (max - min) * JITTER_RATIO;
+}
+
+/** Spreads equal ratings, counts or doses a little, since they would hide one another. */
 function addJitter(points: Point[]): Point[] {
-  const [minX, maxX] = getExtent(points.map(({ x }) => x));
-  const [minY, maxY] = getExtent(points.map(({ y }) => y));
+  const widthX = getJitterWidth(points.map(({ x }) => x));
+  const widthY = getJitterWidth(points.map(({ y }) => y));
   // The fractional parts of an irrational number's multiples cover the interval evenly.
-  const getOffset = (index: number, step: number): number =>
-    (((index * step) % 1) - 0.5) * JITTER_RATIO;
+  const getOffset = (index: number, step: number): number => ((index * step) % 1) - 0.5;
   return points.map(({ x, y }, index) => ({
-    x: x + getOffset(index, Math.SQRT2) * (maxX - minX),
-    y: y + getOffset(index, Math.E) * (maxY - minY),
+    x: x + getOffset(index, Math.SQRT2) * widthX,
+    y: y + getOffset(index, Math.E) * widthY,
   }));
 }
 

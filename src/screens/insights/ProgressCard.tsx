@@ -15,7 +15,7 @@ export function ProgressCard({ series }: { series: InsightSeries[] }): ReactElem
   return (
     <ModuleCard label="Still collecting" icon="hourglass">
       <AppText variant="caption" color="muted">
-        {`A measure joins in once it has ${MIN_DAY_COUNT} days. Daily totals count from the next day.`}
+        {`A measure joins in once it has ${MIN_DAY_COUNT} days. Daily totals count from the next day, and a weight change needs weights on two days in a row.`}
       </AppText>
       <Stack>
         {shortSeries.map((metricSeries) => {

@@ -4,13 +4,14 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ModuleCard } from '../../components/ModuleCard';
+import { findTopInsight } from '../../domain/insights/analyzeSeries';
 import { describeInsight, describeStrength } from '../../domain/insights/describeInsight';
 import { useHasPremium } from '../../hooks/usePremium';
 import { useAnalysis } from './useAnalysis';
 
 function TopInsight({ onOpen }: { onOpen(): void }): ReactElement {
   const analysis = useAnalysis();
-  const insight = analysis?.insights.find(({ evidence }) => evidence === 'consistent');
+  const insight = analysis && findTopInsight(analysis);
   if (insight) {
     return (
       <>
