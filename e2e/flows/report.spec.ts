@@ -1,4 +1,5 @@
-import { printReport } from '../support/printReport';
+import { printHtml, printReport } from '../support/printReport';
+import { renderCrowdedReport } from '../support/renderCrowdedReport';
 import { expect, test } from '../support/test';
 import { openModule, openPreview, pressOption } from '../support/userActions';
 
@@ -28,5 +29,11 @@ test('the first and the last page carry the disclaimer', async ({ page }, testIn
 test('the summary of a year fits on page one', async ({ page }, testInfo) => {
   await pressOption(page, 'Year');
   const pages = await printReport(page, testInfo.outputPath('report.pdf'));
+  expect(pages[1]?.trim()).toMatch(/^Doses\n/);
+});
+
+test('the summary of a crowded journal fits on one US Letter page', async ({ page }, testInfo) => {
+  const html = await renderCrowdedReport();
+  const pages = await printHtml(page, html, testInfo.outputPath('report.pdf'));
   expect(pages[1]?.trim()).toMatch(/^Doses\n/);
 });

@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
-import { printReport } from '../support/printReport';
+import { printHtml, printReport } from '../support/printReport';
+import { renderCrowdedReport } from '../support/renderCrowdedReport';
 import { expect, test } from '../support/test';
 import {
   getVisibleText,
@@ -27,4 +28,8 @@ test('report in progress and failed', async ({ page }) => {
   await captureScreen(page, 'report-progress');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'report-failed');
+});
+
+test('crowded report', async ({ page }) => {
+  await printHtml(page, await renderCrowdedReport(), 'screenshots/report-crowded.pdf');
 });

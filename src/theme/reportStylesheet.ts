@@ -4,6 +4,7 @@ const { colors } = THEMES.light;
 
 /** The PDF report's CSS. Rules and weights carry the structure, so that it prints without color. */
 export const REPORT_STYLESHEET = `
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px Roboto, Helvetica, Arial, sans-serif; color: ${colors.secondary}; } }
 * { box-sizing: border-box; margin: 0; }
 body { font: 11.5px/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.text}; -webkit-text-size-adjust: none; }
 h1 { font-size: 24px; color: ${colors.accent}; }
@@ -25,7 +26,7 @@ body > .disclaimer:last-child { break-before: avoid; }
 svg { display: block; width: 100%; height: auto; }
 .figures { display: flex; flex-wrap: wrap; gap: 6px; }
 .figure { flex: 1 1 18%; padding: 6px 10px; border: 1px solid ${colors.border}; border-radius: 6px; }
-.summary .figure { flex: 0 1 calc(25% - 4.5px); }
+.summary .figure { flex: 0 1 calc(25% - 4.5px); padding: 4px 10px; }
 .label { color: ${colors.secondary}; font-size: 10px; font-weight: 600; }
 .value { font-size: 18px; font-weight: 700; }
 table { width: 100%; border-collapse: collapse; font-size: 10.5px; font-variant-numeric: tabular-nums; }
@@ -34,5 +35,9 @@ th, td { padding: 2px 6px; text-align: left; vertical-align: top; overflow-wrap:
 th { border-bottom: 1px solid ${colors.text}; color: ${colors.secondary}; font-size: 10px; }
 td { border-bottom: 1px solid ${colors.track}; }
 .numeric { text-align: right; white-space: nowrap; }
+.numeric + :not(.numeric) { padding-left: 16px; }
+.unbroken { white-space: nowrap; }
 .wide { width: 36%; max-width: none; overflow-wrap: anywhere; white-space: pre-line; }
+.summary .wide { width: 46%; }
+.summary td { padding-top: 1px; padding-bottom: 1px; }
 `;

@@ -9,17 +9,16 @@ import {
   type Column,
   type ModuleContent,
   type ReportContext,
+  type TableBlock,
 } from './reportDocument';
-
-const MAX_SUMMARY_ROW_COUNT = 5;
+import { createSummaryTable } from './summaryTable';
 
 const RESULT_COLUMNS: Column[] = [
   { header: 'Marker', isWide: true },
-  { header: 'Date' },
-  { header: 'Lab' },
+  { header: 'Date', isUnbroken: true },
   { header: 'Result', isNumeric: true },
   { header: 'Reference', isNumeric: true },
-  { header: 'Flag' },
+  { header: 'Flag', isUnbroken: true },
 ];
 
 /** A shape as well as a word, so that a flag stands out in black and white. */
@@ -36,18 +35,19 @@ export function createBloodworkContent(
 ): ModuleContent | null {
   if (results.length === 0) return null;
 
-  function listRows({ results: seriesResults, fractionDigits }: MarkerSeries): string[][] {
-    return seriesResults.map((result) => [
+  function formatResult(result: LabResult, { fractionDigits }: MarkerSeries): string[] {
+    return [
       result.name,
       formatter.formatDate(result.localDate, 'medium'),
-      result.labName ?? MISSING_VALUE,
       formatLabResult(formatter, result, fractionDigits),
       formatReferenceRange(formatter, result) ?? MISSING_VALUE,
       formatFlag(result),
-    ]);
+    ];
   }
 
-  const allSeries = groupIntoSeries(results);
+  const allSeries = groupIntoSeries(results).sort((first, second) =>
+    first.latest.nameKey.localeCompare(second.latest.nameKey),
+  );
   const charts = allSeries
     .filter((series) => series.results.length > 1)
     .map((series): Block => ({
@@ -61,30 +61,31 @@ export function createBloodworkContent(
     }));
   const flaggedRows = allSeries
     .filter(({ latest }) => isFlagged(latest))
-    .flatMap((series) => listRows({ ...series, results: [series.latest] }));
-  const summaryBlocks: Block[] = [
-    {
-      type: 'table',
-      title: 'Flagged at the latest test',
-      columns: RESULT_COLUMNS,
-      rows: flaggedRows.slice(0, MAX_SUMMARY_ROW_COUNT),
-    },
-  ];
-  if (flaggedRows.length > MAX_SUMMARY_ROW_COUNT) {
-    summaryBlocks.push({
-      type: 'note',
-      text: `${flaggedRows.length - MAX_SUMMARY_ROW_COUNT} more under Bloodwork.`,
-    });
-  }
+    .map((series) => formatResult(series.latest, series));
+  const flaggedTable: TableBlock = {
+    type: 'table',
+    title: 'Flagged at the latest test',
+    columns: RESULT_COLUMNS,
+    rows: flaggedRows,
+  };
   return {
     summaryFigure: {
       label: 'Flagged labs',
       value: formatter.formatNumber(results.filter(isFlagged).length),
       detail: `of ${formatter.formatCount(results.length, 'result')}`,
     },
-    summaryBlocks,
+    summaryBlocks: [createSummaryTable(flaggedTable, 'bloodwork')],
     blocks: [
-      { type: 'table', columns: RESULT_COLUMNS, rows: allSeries.flatMap(listRows) },
+      {
+        type: 'table',
+        columns: [...RESULT_COLUMNS, { header: 'Lab' }],
+        rows: allSeries.flatMap((series) =>
+          series.results.map((result) => [
+            ...formatResult(result, series),
+            result.labName ?? MISSING_VALUE,
+          ]),
+        ),
+      },
       { type: 'note', text: 'Each result is flagged against the range that was entered with it.' },
       ...charts,
     ],

@@ -6,14 +6,21 @@ import { createRatingChart, RATING_SCALES, type RatingScale } from '../progress/
 import { createSleepChart } from '../sleep/sleepChart';
 import { toDayNumber } from '../time/localDate';
 import { convertFromMl } from '../units/units';
-import { createMeanFigure, createPeriodTable, type Measure } from './periodTable';
+import { createMeanFigure, createPeriodTable, isListedByDay, type Measure } from './periodTable';
 import type { Block, ModuleContent, ReportContext } from './reportDocument';
 
 interface ChartedMeasure extends Measure {
   createChart?(input: DailyChartInput): ChartDescription;
-  /** Today's value is still growing, so it is left out. */
+  /** Follows the name in the chart's title, where the axis does not show it. */
+  unit?: string;
+  /** Today's value is still growing, so no average includes it. */
   isDailyTotal?: boolean;
 }
+
+const PARTIAL_DAY_NOTE: Block = {
+  type: 'note',
+  text: 'The last day was not over yet, so the averages leave it out.',
+};
 
 /** Averages, charts and a table of one-value-a-day measures. The first one goes in the summary. */
 function createDailyContent(
@@ -23,23 +30,36 @@ function createDailyContent(
   const today = toDayNumber(context.today);
   const recordedMeasures = allMeasures.filter(({ series }) => series.length > 0);
   if (recordedMeasures.length === 0) return null;
-  const figures = recordedMeasures.map((measure) => {
-    const completeDays = measure.series.filter(({ x }) => !measure.isDailyTotal || x < today);
-    return createMeanFigure({ ...measure, series: completeDays }, context);
-  });
-  const charts = recordedMeasures.flatMap(({ name, series, createChart }) =>
-    createChart ? [{ title: name, description: createChart({ ...context, series }) }] : [],
+  const completeMeasures = recordedMeasures.map((measure) => ({
+    ...measure,
+    series: measure.series.filter(({ x }) => !measure.isDailyTotal || x < today),
+  }));
+  const figures = completeMeasures.map((measure) => createMeanFigure(measure, context));
+  const listedMeasures = isListedByDay(context.range) ? recordedMeasures : completeMeasures;
+  const charts = listedMeasures.flatMap(({ name, unit, series, createChart }) =>
+    createChart
+      ? [
+          {
+            title: unit ? `${name} (${unit})` : name,
+            description: createChart({ ...context, series }),
+          },
+        ]
+      : [],
+  );
+  const hasPartialTotal = recordedMeasures.some(
+    ({ isDailyTotal, series }) => isDailyTotal && series.at(-1)?.x === today,
   );
   return {
     summaryFigure: figures[0],
     blocks: [
       { type: 'figures', figures },
+      ...(hasPartialTotal ? [PARTIAL_DAY_NOTE] : []),
       ...charts.map((chart): Block => ({
         type: 'chart',
         ...chart,
         isHalfWidth: charts.length > 1,
       })),
-      createPeriodTable(recordedMeasures, context),
+      createPeriodTable(listedMeasures, context),
     ],
   };
 }
@@ -71,6 +91,7 @@ function createTotalMeasure(
   const yAxis = { formatTick, includedValues: [0], minStep: 1 };
   return {
     name,
+    unit,
     series,
     formatValue,
     isDailyTotal: true,

@@ -1,5 +1,5 @@
 import { getMeanValue, type DailySeries } from '../charts/dailySeries';
-import { countDaysBetween, fromDayNumber, toDayNumber } from '../time/localDate';
+import { countDaysBetween, fromDayNumber, toDayNumber, type DateRange } from '../time/localDate';
 import { MISSING_VALUE, type Figure, type ReportContext, type TableBlock } from './reportDocument';
 
 const MAX_DAILY_DAY_COUNT = 31;
@@ -19,9 +19,17 @@ interface Period {
   dateStyle: 'weekdayAndDate' | 'medium' | 'monthAndYear';
 }
 
+function countDays({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+/** Otherwise, the table of `range` holds averages. */
+export function isListedByDay(range: DateRange): boolean {
+  return countDays(range) <= MAX_DAILY_DAY_COUNT;
+}
+
 function choosePeriod({ range }: ReportContext): Period {
-  const dayCount = countDaysBetween(range.from, range.to) + 1;
-  if (dayCount <= MAX_DAILY_DAY_COUNT) {
+  if (isListedByDay(range)) {
     return {
       title: 'By day',
       header: 'Day',
@@ -29,7 +37,7 @@ function choosePeriod({ range }: ReportContext): Period {
       dateStyle: 'weekdayAndDate',
     };
   }
-  if (dayCount <= MAX_WEEKLY_DAY_COUNT) {
+  if (countDays(range) <= MAX_WEEKLY_DAY_COUNT) {
     const firstDay = toDayNumber(range.from);
     return {
       title: 'Daily average by week',

@@ -13,6 +13,8 @@ export interface Column {
   header: string;
   /** Aligned to the right. */
   isNumeric?: boolean;
+  /** Never wraps, as for a date. */
+  isUnbroken?: boolean;
   /** Takes the width that the other columns leave, and wraps. */
   isWide?: boolean;
 }
@@ -31,6 +33,8 @@ export interface ChartBlock {
   caption?: string;
   /** Two such charts share a line. */
   isHalfWidth?: boolean;
+  /** As low as a half-width chart, to save room on the first page. */
+  isShort?: boolean;
 }
 
 export type Block =

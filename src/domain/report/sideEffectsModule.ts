@@ -7,8 +7,7 @@ import {
   type ReportContext,
   type TableBlock,
 } from './reportDocument';
-
-const MAX_SUMMARY_ROW_COUNT = 4;
+import { createSummaryTable } from './summaryTable';
 
 interface ReportedSideEffect extends Timestamp {
   symptom: string;
@@ -48,10 +47,10 @@ export function createSideEffectsContent(
     type: 'table',
     title: 'Every entry',
     columns: [
-      { header: 'Date' },
-      { header: 'Time' },
+      { header: 'Date', isUnbroken: true },
+      { header: 'Time', isUnbroken: true },
       { header: 'Symptom' },
-      { header: 'Severity' },
+      { header: 'Severity', isUnbroken: true },
       { header: 'Lasted', isNumeric: true },
       { header: 'Notes', isWide: true },
     ],
@@ -72,11 +71,7 @@ export function createSideEffectsContent(
       detail: `highest severity ${highestSeverity} of 5`,
     },
     summaryBlocks: [
-      {
-        ...symptomTable,
-        title: 'Most frequent side effects',
-        rows: symptomTable.rows.slice(0, MAX_SUMMARY_ROW_COUNT),
-      },
+      createSummaryTable({ ...symptomTable, title: 'Most frequent side effects' }, 'sideEffects'),
     ],
     blocks: [symptomTable, entryTable],
   };

@@ -43,7 +43,7 @@ export function createWeightContent(
     type: 'chart',
     title: `Weight (${formatter.weightUnit})`,
     description: createWeightChart({ ...context, series: records.series, targetKg, doses }),
-    caption: `Dots: daily weight · line: 7-day average${hasDoseMarks ? ` · ticks: ${markedProduct?.name} doses` : ''}`,
+    caption: `Dots: daily weight · line: 7-day average${hasDoseMarks ? ` · ticks and amounts: ${markedProduct?.name} doses` : ''}`,
   };
   const change = formatChange(computeChange(series));
   const figures: Figure[] = [
@@ -58,7 +58,7 @@ export function createWeightContent(
       value: change,
       detail: `${formatValue(first.y)} to ${formatValue(latest.y)}`,
     },
-    summaryBlocks: [chart],
+    summaryBlocks: [{ ...chart, isShort: true }],
     blocks: [
       { type: 'figures', figures },
       chart,

@@ -1,6 +1,7 @@
 import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
 import { createTestJournal } from '../../../test/support/createTestJournal';
 import { seedInjection, seedProduct } from '../../../test/support/doseFixtures';
+import { seedCrowdedJournal } from '../../../test/support/report/seedCrowdedJournal';
 import { createTestFormatter } from '../../../test/support/testLocale';
 import { parseTimestamp, seedMetrics } from '../../../test/support/trendsFixtures';
 import { saveWaterLog } from '../../database/waterRepository';
@@ -49,6 +50,53 @@ test('the summary lists each dose change', async () => {
   expect(productTable.rows).toEqual([['BPC-157', '2.5 mg, then 5 mg from 3 Jan 2027', '3', '–']]);
 });
 
+test('a dose in syringe units also states its amount of substance', async () => {
+  seedProduct(database, { strength: 5, volumeMl: 2 });
+  seedInjection(database, { dose: 10, unit: 'units' });
+  const [, productTable] = (await buildFor(['doses'])).summary;
+  expect(productTable.rows[0]).toContain('0.25 mg (10 units)');
+});
+
+test('a product’s chart is split by unit where doses cannot be converted', async () => {
+  seedProduct(database);
+  seedInjection(database, { dose: 2.5 });
+  seedInjection(database, { dose: 500, unit: 'mcg' });
+  seedInjection(database, { dose: 4, unit: 'IU' });
+  const [{ blocks }] = (await buildFor(['doses'])).sections;
+  expect(blocks.filter(({ type }) => type === 'chart')).toMatchObject([
+    {
+      title: 'BPC-157 (mg per dose)',
+      description: { layers: [{ points: [{ y: 2.5 }, { y: 0.5 }] }] },
+    },
+    { title: 'BPC-157 (IU per dose)', description: { layers: [{ points: [{ y: 4 }] }] } },
+  ]);
+});
+
+test('the summary lists an injected product before a later capsule', async () => {
+  seedProduct(database, { id: 'capsule', name: 'Amino blend', form: 'capsule' });
+  seedProduct(database);
+  seedInjection(database, { localDate: '2027-01-04' });
+  seedInjection(database, { productId: 'capsule', siteCode: null });
+  const [, productTable] = (await buildFor(['doses'])).summary;
+  expect(productTable.rows.map(([name]) => name)).toEqual(['BPC-157', 'Amino blend']);
+});
+
+test('each shortened summary table says where its other rows are', async () => {
+  seedCrowdedJournal(database, TODAY);
+  const [, ...tables] = (await buildFor(['doses', 'sideEffects', 'bloodwork'])).summary;
+  expect(tables.map(({ title }) => title)).toEqual([
+    'Products and dose changes (26 more under Doses)',
+    'Most frequent side effects (26 more under Side effects)',
+    'Flagged at the latest test (26 more under Bloodwork)',
+  ]);
+});
+
+test('the Doses section lists every product when the summary cannot', async () => {
+  seedCrowdedJournal(database, TODAY);
+  const [{ blocks }] = (await buildFor(['doses'])).sections;
+  expect(blocks.find(({ title }) => title === 'Products and dose changes').rows).toHaveLength(30);
+});
+
 test('a long period lists only first doses, changes and doses with a note', async () => {
   seedProduct(database);
   const range = { from: '2026-01-12', to: TODAY };
@@ -75,6 +123,13 @@ test('an average leaves out today’s partial total', async () => {
   saveWaterLog(database, { id: 'b', ml: 250, ...parseTimestamp(TODAY) });
   const [{ figures }] = (await buildFor(['nutrition'])).summary;
   expect(figures).toEqual([{ label: 'Water', value: '2,000 ml', detail: 'average of 1 day' }]);
+});
+
+test('a month’s average leaves out today’s partial total', async () => {
+  saveWaterLog(database, { id: 'a', ml: 2000, ...parseTimestamp('2027-01-10') });
+  saveWaterLog(database, { id: 'b', ml: 250, ...parseTimestamp(TODAY) });
+  const { sections } = await buildFor(['nutrition'], { range: { from: '2026-01-12', to: TODAY } });
+  expect(sections[0].blocks.at(-1).rows).toEqual([['Jan 2027', '2,000 ml']]);
 });
 
 test('a year is tabulated by month', async () => {

@@ -12,8 +12,9 @@ import { REPORT_STYLESHEET } from '../../theme/reportStylesheet';
 import { escapeHtml } from './escapeHtml';
 import { renderChartSvg } from './renderChartSvg';
 
-const FULL_CHART_SIZE = { width: 680, height: 190, fontSize: 10 };
-const HALF_CHART_SIZE = { width: 330, height: 150, fontSize: 10 };
+const CHART_WIDTHS = { full: 680, half: 330 };
+const CHART_HEIGHTS = { full: 190, short: 150 };
+const CHART_FONT_SIZE = 10;
 
 /** iOS does not repeat a table's header on a new page, so each unbroken run of rows has its own. */
 const ROWS_PER_HEADER = 16;
@@ -25,6 +26,7 @@ function renderElement(tag: string, text: string | undefined, className = ''): s
 
 function getColumnClass(column: Column | undefined): string {
   if (column?.isNumeric) return 'numeric';
+  if (column?.isUnbroken) return 'unbroken';
   return column?.isWide ? 'wide' : '';
 }
 
@@ -61,8 +63,12 @@ function renderFigure({ label, value, detail }: Figure): string {
   return `<div class="figure">${lines.join('')}</div>`;
 }
 
-function renderChart({ title, description, caption, isHalfWidth }: ChartBlock): string {
-  const svg = renderChartSvg(description, isHalfWidth ? HALF_CHART_SIZE : FULL_CHART_SIZE);
+function renderChart({ title, description, caption, isHalfWidth, isShort }: ChartBlock): string {
+  const svg = renderChartSvg(description, {
+    width: isHalfWidth ? CHART_WIDTHS.half : CHART_WIDTHS.full,
+    height: isHalfWidth || isShort ? CHART_HEIGHTS.short : CHART_HEIGHTS.full,
+    fontSize: CHART_FONT_SIZE,
+  });
   return `<div class="block ${isHalfWidth ? 'half' : ''}">${renderElement('h3', title)}${svg}${renderElement('p', caption, 'note')}</div>`;
 }
 
