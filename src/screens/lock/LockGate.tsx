@@ -7,7 +7,10 @@ import { useSetting } from '../../hooks/useSettings';
 import { CoverScreen } from '../startup/CoverScreen';
 import { LockScreen } from './LockScreen';
 
-/** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
+/**
+ * Covers `children` while the app is locked, and in the app switcher whether or not the lock is on.
+ * They stay mounted, so that a half-filled form survives.
+ */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
   const { lifecycle, setAppSwitcherProtection } = useServices();
   const isLockEnabled = useSetting('lockEnabled');
@@ -22,7 +25,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
     void setAppSwitcherProtection(isLockEnabled);
   }, [setAppSwitcherProtection, isLockEnabled]);
 
-  const isCovered = isLocked || (isLockEnabled && lifecycleState !== 'active');
+  const isCovered = isLocked || lifecycleState !== 'active';
   return (
     <>
       <View

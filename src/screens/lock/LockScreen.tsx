@@ -12,6 +12,8 @@ import { useLockStore } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
 
+const PROMPT_MESSAGE = 'Unlock Ampoule';
+
 export function LockScreen(): ReactElement {
   const { device } = useServices();
   const bottomInset = useBottomInset();
@@ -19,7 +21,13 @@ export function LockScreen(): ReactElement {
   const [isPasscodeMissing, setIsPasscodeMissing] = useState(false);
 
   async function requestUnlock(): Promise<void> {
-    setIsPasscodeMissing((await authenticate('Unlock Ampoule')) === 'unavailable');
+    setIsPasscodeMissing((await authenticate(PROMPT_MESSAGE)) === 'unavailable');
+  }
+
+  /** The owner may have set a passcode since the last check. */
+  async function unlockIfPasscodeMissing(): Promise<void> {
+    if ((await authenticate(PROMPT_MESSAGE)) === 'unavailable') unlock();
+    else setIsPasscodeMissing(false);
   }
 
   // The prompt itself deactivates the app, so prompting on every activation would loop.
@@ -61,7 +69,7 @@ export function LockScreen(): ReactElement {
                 tone="warning"
                 message="This phone has no passcode, so the lock cannot check who you are. Set one in your phone’s settings to protect your journal again."
               />
-              <Button label="Open my journal" variant="primary" onPress={unlock} />
+              <Button label="Open my journal" variant="primary" onPress={unlockIfPasscodeMissing} />
             </>
           ) : (
             <Button

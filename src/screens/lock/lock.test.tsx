@@ -93,10 +93,26 @@ test('removing the device passcode does not lock the owner out', async () => {
   expect(screen.getByRole('button', { name: 'New entry' })).toBeOnTheScreen();
 });
 
-test('the journal is covered for the app switcher', async () => {
-  const services = await renderUnlockedApp();
-  await act(async () => services.lifecycle.setState('inactive'));
-  expect(screen.queryByRole('button', { name: 'New entry' })).toBeNull();
+test('a passcode that is set after the warning is required to open the journal', async () => {
+  const services = createTestServices();
+  services.deviceAuthenticator.authenticate.mockResolvedValueOnce('unavailable');
+  await renderApp({ services, settings: { lockEnabled: true } });
+  services.deviceAuthenticator.authenticate.mockResolvedValue('failure');
+  await pressControl('Open my journal');
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+test.each([true, false])(
+  'the journal is covered in the app switcher (lock enabled: %s)',
+  async (isLockEnabled) => {
+    const services = isLockEnabled ? await renderUnlockedApp() : (await renderApp()).services;
+    await act(async () => services.lifecycle.setState('inactive'));
+    expect(screen.queryByRole('button', { name: 'New entry' })).toBeNull();
+  },
+);
+
+test('the lock enables the native app switcher protection', async () => {
+  const { services } = await renderLockedApp();
   expect(services.setAppSwitcherProtection).toHaveBeenLastCalledWith(true);
 });
 

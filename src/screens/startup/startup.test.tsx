@@ -68,22 +68,39 @@ test('deleting a damaged journal returns to onboarding', async () => {
   expect(await screen.findByText('I understand and accept')).toBeOnTheScreen();
 });
 
-test('damage that start-up does not reach gets the same screen', async () => {
-  const phone = await createPhone();
-  const [[pageNumber]] = await withSession(
-    phone,
-    ({ journal }) =>
-      journal.connection.execute("SELECT rootpage FROM sqlite_master WHERE name = 'goals'", [])
-        .rows,
-  );
-  const path = phone.databaseFiles.getUri(JOURNAL_FILE_NAME);
-  const bytes = readFileSync(path);
-  bytes[(pageNumber - 1) * PAGE_BYTE_COUNT] ^= 1;
-  writeFileSync(path, bytes);
+describe('damage that start-up does not reach', () => {
+  /** Damages the goals table, which the first render reads. Returns a function that repairs it. */
+  async function launchWithDamagedPage(phone) {
+    const [[pageNumber]] = await withSession(
+      phone,
+      ({ journal }) =>
+        journal.connection.execute("SELECT rootpage FROM sqlite_master WHERE name = 'goals'", [])
+          .rows,
+    );
+    const path = phone.databaseFiles.getUri(JOURNAL_FILE_NAME);
+    const intactBytes = readFileSync(path);
+    const damagedBytes = Buffer.from(intactBytes);
+    damagedBytes[(pageNumber - 1) * PAGE_BYTE_COUNT] ^= 1;
+    writeFileSync(path, damagedBytes);
 
-  // React logs the error that the boundary catches.
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  await launchApp(phone);
-  consoleError.mockRestore();
-  expect(screen.getByText('Your journal is damaged')).toBeOnTheScreen();
+    // React logs the error that the boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await launchApp(phone);
+    consoleError.mockRestore();
+    return () => writeFileSync(path, intactBytes);
+  }
+
+  test('gets the same screen', async () => {
+    await launchWithDamagedPage(await createPhone());
+    expect(screen.getByText('Your journal is damaged')).toBeOnTheScreen();
+  });
+
+  test('does not let Try again bypass the lock', async () => {
+    const repairPage = await launchWithDamagedPage(
+      await createPhone({ settings: { lockEnabled: true } }),
+    );
+    repairPage();
+    await pressControl('Try again');
+    expect(await screen.findByText('Ampoule is locked')).toBeOnTheScreen();
+  });
 });
