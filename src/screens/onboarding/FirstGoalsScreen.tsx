@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useFormSubmission } from '../../components/forms/useFormSubmission';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { GoalsFields } from '../settings/GoalsFields';
@@ -10,6 +11,8 @@ import { useGoalsForm } from '../settings/useGoalsForm';
 export function FirstGoalsScreen(): ReactElement {
   const { form, saveForm } = useGoalsForm('Your journal is ready');
   const { submit, saveError } = useFormSubmission(form, saveForm);
+  // Going back discards the form, so a typed number is never read in units that were changed later.
+  useLeaveGuard(form.formState.isDirty);
   return (
     <Screen
       title="Daily goals"

@@ -50,8 +50,9 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
           <ListRow
             icon="lock-closed"
             tone="water"
-            title="Yours alone"
-            subtitle="Encrypted, and kept on this phone"
+            title="Private by design"
+            subtitle="Encrypted on this phone. See how."
+            onPress={() => navigation.navigate('Privacy')}
           />
         </ListCard>
         <ModuleCard label="Before you start" icon="medkit" tone="warning">
