@@ -26,6 +26,9 @@ test('import', async ({ page }) => {
   await openCsvScreen(page, 'Import from CSV');
   await captureStep(page, 'Bring your history', 'intro');
   await chooseCsvFile(page, 'Choose a file', 'shotsy-export.csv', text);
+  await pressOption(page, 'oz');
+  await captureStep(page, 'Water unit', 'water-unit');
+  await pressButton(page, 'Continue');
   await captureStep(page, 'Ready to import', 'preview');
   await pressButton(page, /^Import \d+ records/);
   await captureStep(page, 'Your history is in', 'done');

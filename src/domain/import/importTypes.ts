@@ -53,6 +53,13 @@ export interface WaterEntry extends FileEntry {
   ml: number;
 }
 
+export type WaterUnit = 'ml' | 'l' | 'oz';
+
+/** A daily water total as the file writes it. Its unit decides whether `1.500` is 1.5 or 1500. */
+export interface WaterCell extends FileEntry {
+  text: string;
+}
+
 /** A row, or one value in it, that is not imported. `reason` is in the user's words. */
 export interface SkippedEntry {
   lineNumber: number;
@@ -66,6 +73,8 @@ export interface ParsedFile {
   sideEffects: SideEffectEntry[];
   nutritionTotals: NutritionEntry[];
   waterTotals: WaterEntry[];
+  /** The totals of a Water column that names no unit. `applyWaterUnit` converts them. */
+  unitlessWaterCells: WaterCell[];
   skippedEntries: SkippedEntry[];
   /** The columns that hold values which the import does not use. */
   ignoredColumnNames: string[];

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readCsvFixture } from '../../../test/support/csvFixtures';
 import { MAX_IMPORT_BYTES, parseImportFile } from './parseImportFile';
+import { MAX_IMPORT_ROW_COUNT } from './readTable';
 
 const CLEAN_TEXT = 'Date,Weight (kg)\n2025-03-27,81.4\n2025-03-28,80.95\n';
 
@@ -148,6 +149,21 @@ test.each([
   expect(parseImportFile(text)).toEqual({
     status: 'rejected',
     reason: expect.stringMatching(expectedReason),
+  });
+});
+
+describe('the row limit', () => {
+  const fullText = `Date,Weight (kg)\n${'2025-03-28,81\n'.repeat(MAX_IMPORT_ROW_COUNT)}`;
+
+  test('does not count empty rows', () => {
+    expect(parseImportFile(`${fullText},\n\n`).weights).toHaveLength(MAX_IMPORT_ROW_COUNT);
+  });
+
+  test('rejects one more row', () => {
+    expect(parseImportFile(`${fullText}2025-03-29,80`)).toEqual({
+      status: 'rejected',
+      reason: expect.stringContaining('more than 50,000 rows'),
+    });
   });
 });
 

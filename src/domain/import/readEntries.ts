@@ -7,11 +7,12 @@ import {
   type ColumnsByRole,
 } from './columns';
 import type { InjectionEntry, ParsedFile, SkippedEntry } from './importTypes';
-import { NUTRIENT_ROLES, readNutritionTotal, readWaterTotals } from './readDailyTotals';
+import { NUTRIENT_ROLES, readNutritionTotal } from './readNutritionTotal';
 import type { DatedRow } from './readDatedRows';
 import { readDoseRow, readShotRow } from './readInjections';
 import { isSymptomColumn, readSideEffects } from './readSideEffects';
 import { getCell, type Table } from './readTable';
+import { listWaterCells, parseWaterUnit, readWaterTotals } from './readWaterTotals';
 import { readWeight } from './readWeights';
 import { collectEntries, quoteCell } from './skippedEntries';
 
@@ -81,7 +82,12 @@ export function readEntries(
   );
   const sideEffects = readRows((row) => readSideEffects(row, columns, symptomColumns));
   const nutritionTotals = readRows((row) => readNutritionTotal(row, columns));
-  const waterTotals = collectEntries(readWaterTotals(rows, columns.water), skippedEntries);
+  const waterCells = listWaterCells(rows, columns.water);
+  const waterUnit = parseWaterUnit(columns.water?.unit ?? '');
+  const waterTotals = collectEntries(
+    waterUnit ? readWaterTotals(waterCells, waterUnit) : [],
+    skippedEntries,
+  );
   const usedColumns = new Set([...Object.values(columns), ...symptomColumns]);
   return {
     injections,
@@ -89,6 +95,7 @@ export function readEntries(
     sideEffects,
     nutritionTotals,
     waterTotals,
+    unitlessWaterCells: waterUnit ? [] : waterCells,
     skippedEntries: skippedEntries.concat(
       listUnattachedNotes(rows, columns.dayNotes, [...injections, ...sideEffects]),
     ),

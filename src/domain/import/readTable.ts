@@ -17,6 +17,14 @@ export interface Table {
   decimalSeparator: DecimalSeparator;
 }
 
+interface HeaderPosition {
+  delimiter: string;
+  rowIndex: number;
+}
+
+/** Parsing blocks the JavaScript thread. The limit holds 27 years of five doses a day. */
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 20_000;
@@ -27,7 +35,7 @@ export function getCell(row: TableRow, column: Column | undefined): string {
 }
 
 /** Papa Parse's own delimiter detection fails on title rows and on decimal commas. */
-function findHeader(text: string): { delimiter: string; rowIndex: number } | undefined {
+function findHeader(text: string): HeaderPosition | undefined {
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
   return DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(start, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
@@ -35,13 +43,33 @@ function findHeader(text: string): { delimiter: string; rowIndex: number } | und
   }).find(({ rowIndex }) => rowIndex >= 0);
 }
 
-function numberRows(data: string[][]): TableRow[] {
-  let nextLineNumber = 1;
-  return data.map((cells) => {
-    const lineNumber = nextLineNumber;
-    nextLineNumber += cells.join('').split('\n').length;
-    return { lineNumber, cells: cells.map((cell) => cell.trim()) };
+/** Returns the rows that hold a value, from the header on. Stops at the first problem. */
+function readRows(
+  text: string,
+  { delimiter, rowIndex }: HeaderPosition,
+): TableRow[] | RejectedFile {
+  const rows: TableRow[] = [];
+  let reason: string | undefined;
+  let currentRowIndex = 0;
+  let lineNumber = 1;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      const cells = data.map((cell) => cell.trim());
+      if (currentRowIndex >= rowIndex && cells.some(Boolean)) rows.push({ lineNumber, cells });
+      // An unbalanced quote merges the following rows into one cell, so none of them is reliable.
+      if (errors.length > 0) {
+        reason = `Line ${lineNumber} has a quotation mark without its partner. Remove it, then try again.`;
+      } else if (rows.length - 1 > MAX_IMPORT_ROW_COUNT) {
+        reason = `It has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} rows. Split the file and import each part.`;
+      }
+      if (reason) parser.abort();
+      currentRowIndex += 1;
+      lineNumber += data.join('').split('\n').length;
+    },
   });
+  return reason ? { status: 'rejected', reason } : rows;
 }
 
 /** Reads a row of units below the header as part of the header. */
@@ -66,19 +94,7 @@ export function readTable(fileText: string): Table | RejectedFile {
         'Its columns were not recognized. It needs a Date column, and either a Weight column, a Shot column, or Product and Dose columns.',
     };
   }
-  const { delimiter, rowIndex } = header;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const allRows = numberRows(data);
-  // An unbalanced quote merges the following rows into one cell, so none of them is reliable.
-  const malformedRow = errors[0] && allRows[errors[0].row ?? 0];
-  if (malformedRow) {
-    return {
-      status: 'rejected',
-      reason: `Line ${malformedRow.lineNumber} has a quotation mark without its partner. Remove it, then try again.`,
-    };
-  }
-  return {
-    ...splitHeader(allRows.slice(rowIndex).filter(({ cells }) => cells.some(Boolean))),
-    decimalSeparator: delimiter === ';' ? ',' : '.',
-  };
+  const rows = readRows(text, header);
+  if ('reason' in rows) return rows;
+  return { ...splitHeader(rows), decimalSeparator: header.delimiter === ';' ? ',' : '.' };
 }

@@ -1,5 +1,6 @@
 import { readCsvFixture } from '../../../test/support/csvFixtures';
 import { parseImportFile } from './parseImportFile';
+import { applyWaterUnit } from './readWaterTotals';
 
 const parseFixture = (name) => parseImportFile(readCsvFixture(name));
 
@@ -113,13 +114,31 @@ test.each([
   expect(result.waterTotals).toMatchObject([{ ml: expect.closeTo(expectedMl) }]);
 });
 
+describe('a Water column without a unit', () => {
+  const result = parseImportFile('Date,Shot,Water\n2025-09-05,,1.500');
+
+  test('gives no total by itself', () => {
+    expect(result).toMatchObject({ waterTotals: [], unitlessWaterCells: [{ text: '1.500' }] });
+  });
+
+  test.each([
+    ['ml', 1500],
+    ['l', 1500],
+    ['oz', 44.36],
+  ])('read in %s gives %d ml', (unit, expectedMl) => {
+    expect(applyWaterUnit(result, unit).waterTotals).toMatchObject([
+      { localDate: '2025-09-05', ml: expect.closeTo(expectedMl) },
+    ]);
+  });
+});
+
 test.each([
   ['Date,Shot\n2025-09-05,Mounjaro', /does not end in an amount/],
   ['Date,Shot\n2025-09-05,Mounjaro 0 mg', /not a number above 0/],
   ['Date,Shot\n2025-09-05,Mounjaro 3 clicks', /unit “clicks”/],
   ['Date,Shot\n2025-09-05,"TB-500 1,250 mcg"', /“1,250” can be read two ways/],
   ['Date,Shot,Time\n2025-09-05,Mounjaro 5 mg,noon', /“noon” is not a time/],
-  ['Date,Shot,Water\n2025-09-05,,64\n2025-09-06,,48', /Water column has no unit/],
+  ['Date,Shot,Water (L)\n2025-09-05,,64', /Water: “64” is not a number from 0 to 20/],
   ['Date,Shot,Calories\n2025-09-05,,lots', /Calories: “lots”/],
   ['Date,Shot,Day Notes\n2025-09-05,,Rest day', /“Rest day” has no dose or side effect/],
   ['Date,Shot,Nausea\n2025-09-05,,11\n2025-09-06,,2', /Nausea: “11” is not a rating/],

@@ -8,6 +8,10 @@ export function quoteCell(text: string): string {
   return `“${text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ')}${suffix}”`;
 }
 
+export function describeInvalidAmount(label: string, text: string, max: number): string {
+  return `${label}: ${quoteCell(text)} is not a number from 0 to ${Math.floor(max)}.`;
+}
+
 /** Returns the entries of `results`, and appends its skipped entries to `skippedEntries`. */
 export function collectEntries<Entry extends object>(
   results: (Entry | SkippedEntry)[],

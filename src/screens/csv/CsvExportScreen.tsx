@@ -8,6 +8,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/showToast';
 import { Screen } from '../../components/screen/Screen';
+import { waitForPaint } from '../../components/waitForPaint';
 import { exportModule, listModulesWithRecords } from '../../database/exportRepository';
 import { getExportFileName, type ExportModule } from '../../domain/export/exportModules';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,7 +19,6 @@ import { useToday } from '../../hooks/useTime';
 import { isDiskFullError } from '../../services/describeSaveError';
 import { useTheme } from '../../theme/useTheme';
 import { listExportGroups } from './exportGroups';
-import { waitForPaint } from './waitForPaint';
 
 const TITLE = 'Export as CSV';
 

@@ -60,10 +60,11 @@ export function CsvImportScreen(): ReactElement {
     case 'questions':
       return (
         <ImportQuestionsForm
+          key={Object.keys(state.questions).join()}
           title={TITLE}
           state={state}
-          onSubmit={(options) => answerQuestions(state, options)}
-          onBack={() => returnTo()}
+          onSubmit={(answers) => answerQuestions(state, answers)}
+          onBack={() => returnTo(state.source.previousState)}
         />
       );
     case 'preview':
@@ -73,7 +74,7 @@ export function CsvImportScreen(): ReactElement {
           state={state}
           onConfirm={() => confirmImport(state)}
           onChooseFile={chooseFile}
-          onBack={() => returnTo(state.previousState)}
+          onBack={() => returnTo(state.source.previousState)}
         />
       );
     case 'done':

@@ -15,7 +15,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/layout';
 import { ExpandableListCard } from './ExpandableListCard';
 import { RecordCountsCard } from './RecordCountsCard';
-import type { PreviewState } from './useCsvImport';
+import type { PreviewState } from './importStates';
 
 function SkippedEntryRow({ lineNumber, reason }: SkippedEntry): ReactElement {
   return (
@@ -38,7 +38,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({
   title,
-  state: { fileName, file, plan, saveError },
+  state: { source, file, plan, saveError },
   onConfirm,
   onChooseFile,
   onBack,
@@ -55,7 +55,7 @@ export function ImportPreview({
   return (
     <Screen
       title={title}
-      subtitle={fileName}
+      subtitle={source.fileName}
       onBack={onBack}
       footer={
         <>

@@ -6,11 +6,11 @@ import { ModuleCard } from '../../components/ModuleCard';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl, type ChoiceProps } from '../../components/SegmentedControl';
 import { ValueText } from '../../components/ValueText';
-import type { AmbiguousCell, DateOrder, ImportOptions } from '../../domain/import/importTypes';
+import type { AmbiguousCell, DateOrder } from '../../domain/import/importTypes';
 import { parseDateTime } from '../../domain/import/parseDateTime';
 import type { WeightUnit } from '../../domain/units/units';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { QuestionsState } from './useCsvImport';
+import type { ImportAnswers, QuestionsState } from './importStates';
 
 interface QuestionCardProps<Value> extends ChoiceProps<Value> {
   icon: IconName;
@@ -36,7 +36,7 @@ function QuestionCard<Value>({
 interface ImportQuestionsFormProps {
   title: string;
   state: QuestionsState;
-  onSubmit(options: ImportOptions): void;
+  onSubmit(answers: ImportAnswers): void;
   onBack(): void;
 }
 
@@ -48,22 +48,26 @@ export function ImportQuestionsForm({
   onBack,
 }: ImportQuestionsFormProps): ReactElement {
   const { formatDate } = useFormatter();
-  const [weightUnit, setWeightUnit] = useState<WeightUnit>();
-  const [dateOrder, setDateOrder] = useState<DateOrder>();
-  const isComplete = (!questions.weightUnit || weightUnit) && (!questions.dateOrder || dateOrder);
+  const [weightUnit, setWeightUnit] = useState(source.answers.weightUnit);
+  const [dateOrder, setDateOrder] = useState(source.answers.dateOrder);
+  const [waterUnit, setWaterUnit] = useState(source.answers.waterUnit);
+  const isComplete =
+    (!questions.weightUnit || weightUnit) &&
+    (!questions.dateOrder || dateOrder) &&
+    (!questions.waterUnit || waterUnit);
   const exampleDate =
     questions.dateOrder && dateOrder && parseDateTime(questions.dateOrder.text, dateOrder);
   return (
     <Screen
       title={title}
-      subtitle={source.name}
+      subtitle={source.fileName}
       onBack={onBack}
       footer={
         <Button
           label="Continue"
           variant="primary"
           isDisabled={!isComplete}
-          onPress={() => onSubmit({ weightUnit, dateOrder })}
+          onPress={() => onSubmit({ weightUnit, dateOrder, waterUnit })}
         />
       }
     >
@@ -97,6 +101,22 @@ export function ImportQuestionsForm({
           ]}
           value={dateOrder}
           onChange={setDateOrder}
+        />
+      )}
+      {questions.waterUnit && (
+        <QuestionCard<ImportAnswers['waterUnit']>
+          label="Water unit"
+          icon="water"
+          cell={questions.waterUnit}
+          question="The file doesn’t say how this day’s water is measured. Choose its unit, or skip water and import the rest."
+          options={[
+            { value: 'oz', label: 'oz' },
+            { value: 'ml', label: 'ml' },
+            { value: 'l', label: 'Liters' },
+            { value: 'skip', label: 'Skip' },
+          ]}
+          value={waterUnit}
+          onChange={setWaterUnit}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import { readCsvFixture } from '../../../test/support/csvFixtures';
 import { renderApp } from '../../../test/support/renderApp';
 import { openModule, pressControl } from '../../../test/support/userActions';
 import { injections } from '../../database/schema/doses';
+import { waterLogs } from '../../database/schema/food';
 import { bodyMetrics } from '../../database/schema/progress';
 import { MAX_IMPORT_BYTES } from '../../domain/import/parseImportFile';
 
@@ -60,6 +61,24 @@ test('an ambiguous file is imported as answered', async () => {
     { localDate: '2025-08-04', value: expect.closeTo(80.01) },
     { localDate: '2025-08-05', value: expect.closeTo(79.74) },
   ]);
+});
+
+test('a Water column without a unit is imported in the unit that the user picks', async () => {
+  const { database } = await chooseFile('Date,Shot,Water\n2025-09-05,,64');
+  await pressControl('oz');
+  await pressControl('Continue');
+  await pressControl('Import 1 record');
+  await screen.findByText('1 record added to your journal.');
+  expect(database.select().from(waterLogs).all()).toMatchObject([{ ml: expect.closeTo(1892.71) }]);
+});
+
+test('skipping the Water column keeps the rest of the file and the earlier answers', async () => {
+  await chooseFile('Date,Shot,Weight,Water\n2025-09-05,,180,64');
+  await pressControl('Pounds');
+  await pressControl('Continue');
+  await pressControl('Skip');
+  await pressControl('Continue');
+  expect(await screen.findByRole('button', { name: 'Import 1 record' })).toBeOnTheScreen();
 });
 
 test('a file over 20 MB is refused without being read', async () => {

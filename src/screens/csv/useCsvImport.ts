@@ -1,48 +1,24 @@
 import { useRef, useState } from 'react';
-import { importFile, previewImport } from '../../database/importRepository';
-import type { ImportOptions, ImportQuestions } from '../../domain/import/importTypes';
-import { MAX_IMPORT_BYTES, parseImportFile } from '../../domain/import/parseImportFile';
-import type { ImportPlan } from '../../domain/import/planImport';
-import { validateEntries, type ValidatedFile } from '../../domain/import/validateEntries';
+import { waitForPaint } from '../../components/waitForPaint';
+import { importFile } from '../../database/importRepository';
+import { MAX_IMPORT_BYTES } from '../../domain/import/parseImportFile';
 import { useJournal } from '../../hooks/useJournal';
 import { useServices } from '../../hooks/useServices';
 import { useTimestampReader } from '../../hooks/useTime';
 import { describeSaveError } from '../../services/describeSaveError';
-import { waitForPaint } from './waitForPaint';
-
-interface SourceFile {
-  name: string;
-  text: string;
-}
-
-export interface QuestionsState {
-  step: 'questions';
-  source: SourceFile;
-  questions: ImportQuestions;
-}
-
-export interface PreviewState {
-  step: 'preview';
-  fileName: string;
-  file: ValidatedFile;
-  plan: ImportPlan;
-  /** The questions whose answers led to this preview. */
-  previousState?: QuestionsState;
-  saveError?: string;
-}
-
-type ImportState =
-  | { step: 'intro' | 'reading' | 'importing' }
-  | { step: 'too-large'; fileName: string }
-  | { step: 'unreadable'; fileName?: string; reason: string }
-  | QuestionsState
-  | PreviewState
-  | { step: 'done'; plan: ImportPlan };
+import {
+  analyzeSource,
+  type ImportAnswers,
+  type ImportSource,
+  type ImportState,
+  type PreviewState,
+  type QuestionsState,
+} from './importStates';
 
 interface CsvImport {
   state: ImportState;
   chooseFile(): Promise<void>;
-  answerQuestions(state: QuestionsState, options: ImportOptions): Promise<void>;
+  answerQuestions(state: QuestionsState, answers: ImportAnswers): Promise<void>;
   confirmImport(state: PreviewState): Promise<void>;
   /** Returns to `state`, or to the introduction. */
   returnTo(state?: QuestionsState): void;
@@ -74,21 +50,8 @@ export function useCsvImport(): CsvImport {
     await waitForPaint();
   }
 
-  function analyzeSource(
-    source: SourceFile,
-    options?: ImportOptions,
-    previousState?: QuestionsState,
-  ): ImportState {
-    const fileName = source.name;
-    const result = parseImportFile(source.text, options);
-    if (result.status === 'rejected')
-      return { step: 'unreadable', fileName, reason: result.reason };
-    if (result.status === 'needs-options') {
-      return { step: 'questions', source, questions: result.questions };
-    }
-    const file = validateEntries(result, readNow(), clock.getTimeZone());
-    const plan = previewImport(journal.database, file);
-    return { step: 'preview', fileName, file, plan, previousState };
+  function getSourceState(source: ImportSource): ImportState {
+    return analyzeSource(journal.database, source, readNow(), clock.getTimeZone());
   }
 
   const getUnreadableState = (): ImportState => ({
@@ -106,12 +69,16 @@ export function useCsvImport(): CsvImport {
         if (document.byteCount > MAX_IMPORT_BYTES)
           return { step: 'too-large', fileName: document.name };
         await showBusyStep('reading');
-        return analyzeSource({ name: document.name, text: await document.readText() });
+        return getSourceState({
+          fileName: document.name,
+          text: await document.readText(),
+          answers: {},
+        });
       }, getUnreadableState),
-    answerQuestions: (questionsState, options) =>
+    answerQuestions: (previousState, answers) =>
       runTransition(async () => {
         await showBusyStep('reading');
-        return analyzeSource(questionsState.source, options, questionsState);
+        return getSourceState({ ...previousState.source, answers, previousState });
       }, getUnreadableState),
     confirmImport: (previewState) =>
       runTransition(

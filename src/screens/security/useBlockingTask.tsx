@@ -5,11 +5,9 @@ import { LoadingState } from '../../components/LoadingState';
 import { useOverlayRegistry } from '../../components/overlays/OverlayHost';
 import { Scrim } from '../../components/overlays/Scrim';
 import { ProgressBar } from '../../components/ProgressBar';
+import { waitForPaint } from '../../components/waitForPaint';
 import type { PhotoProgress, ProgressListener } from '../../services/backup/backupServices';
 import { SPACING } from '../../theme/layout';
-
-/** Lets the dialog paint before key derivation and the table copy block the JavaScript thread. */
-const PAINT_DELAY_MS = 50;
 
 interface ProgressDialogProps {
   title: string;
@@ -56,7 +54,8 @@ export function useBlockingTask(): BlockingTaskRunner {
     isRunning.current = true;
     setOverlay(id, <ProgressDialog title={title} />);
     try {
-      await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
+      // Key derivation and the table copy block the JavaScript thread.
+      await waitForPaint();
       return await task((progress) =>
         setOverlay(id, <ProgressDialog title={title} progress={progress} />),
       );
