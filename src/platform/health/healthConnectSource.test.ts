@@ -69,6 +69,12 @@ test('a zero total without origins is missing', async () => {
   expect((await readDay()).steps).toEqual([]);
 });
 
+test('a total without origins counts', async () => {
+  grantOnly('Steps');
+  setAggregate({ COUNT_TOTAL: 7639, dataOrigins: [] });
+  expect((await readDay()).steps).toEqual([{ localDate: '2027-01-11', value: 7639 }]);
+});
+
 test('active energy is in kilocalories', async () => {
   grantOnly('ActiveCaloriesBurned');
   setAggregate({ ACTIVE_CALORIES_TOTAL: { inCalories: 310_000, inKilocalories: 310 } });

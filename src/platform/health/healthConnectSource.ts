@@ -33,7 +33,10 @@ async function initializeClient(): Promise<boolean> {
   return (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize();
 }
 
-/** Aggregation merges overlapping sources. It gives 0 for a day without data, with no origins. */
+/**
+ * Aggregation merges overlapping sources, and gives 0 for a day without data. `dataOrigins` cannot
+ * identify such a day: on Android 14 before SDK extension 10, it is empty for every day.
+ */
 async function readDailyTotals<RecordType extends 'Steps' | 'ActiveCaloriesBurned'>(
   recordType: RecordType,
   timeRangeFilter: TimeRangeFilter,
@@ -45,11 +48,11 @@ async function readDailyTotals<RecordType extends 'Steps' | 'ActiveCaloriesBurne
     timeRangeSlicer: { period: 'DAYS', length: 1 },
   });
   return days
-    .filter(({ result }) => result.dataOrigins.length > 0)
     .map(({ startTime, result }) => ({
       localDate: startTime.slice(0, 10),
       value: getValue(result),
-    }));
+    }))
+    .filter(({ value }) => value > 0);
 }
 
 async function readWorkouts(
