@@ -42,6 +42,11 @@ test('a 12-hour clock shows the day period', () => {
   expect(createFormatter(usLocale, formatter).formatTime('21:05')).toMatch(/^9:05\sPM$/);
 });
 
+test('a 12-hour clock shows noon as 12 in a locale whose default is 24 hours', () => {
+  const britishLocale = { ...TEST_LOCALE, languageTag: 'en-GB', uses24HourClock: false };
+  expect(createFormatter(britishLocale, formatter).formatTime('12:30')).toMatch(/^12:30\spm$/);
+});
+
 test.each([
   [45, '45m'],
   [450, '7h 30m'],

@@ -66,6 +66,8 @@ export function createFormatter(locale: DeviceLocale, units: DisplayUnits): Form
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   function formatNumber(value: number, maxFractionDigits = 0, minFractionDigits = 0): string {
+    // On iOS, Hermes rounds a half to the even digit: 72.25 would print as 72.2.
+    const roundedValue = roundTo(value, maxFractionDigits);
     return getOrCreate(
       numberFormats,
       `${minFractionDigits}-${maxFractionDigits}`,
@@ -74,7 +76,7 @@ export function createFormatter(locale: DeviceLocale, units: DisplayUnits): Form
           minimumFractionDigits: minFractionDigits,
           maximumFractionDigits: maxFractionDigits,
         }),
-    ).format(value);
+    ).format(roundedValue);
   }
 
   function formatUtc(isoText: string, key: string, options: Intl.DateTimeFormatOptions): string {
@@ -121,7 +123,8 @@ export function createFormatter(locale: DeviceLocale, units: DisplayUnits): Form
         : formatUtc(`1970-01-01T${localTime}:00Z`, 'time', {
             hour: 'numeric',
             minute: '2-digit',
-            hour12: true,
+            // With `hour12`, Hermes prints noon as 0:00 in a locale whose default is 24 hours.
+            hourCycle: 'h12',
           }),
     formatDuration(minutes) {
       const totalMinutes = Math.round(minutes);
