@@ -11,12 +11,14 @@ jest.mock('expo-screen-capture', () => ({
 
 beforeEach(() => void mockCalls.splice(0));
 
-test('enabling blurs on iOS and renews the secure flag on Android', async () => {
+test('with the lock on, iOS blurs and Android renews the secure flag', async () => {
   await setAppSwitcherProtection(true);
-  expect(mockCalls).toEqual(Platform.select({ ios: ['blur 1'], android: ['allow', 'prevent'] }));
+  expect(mockCalls).toEqual(
+    Platform.select({ ios: ['unblur', 'blur 1'], android: ['allow', 'prevent'] }),
+  );
 });
 
-test('disabling removes the protection', async () => {
+test('with the lock off, iOS blurs and Android allows screenshots', async () => {
   await setAppSwitcherProtection(false);
-  expect(mockCalls).toEqual(Platform.select({ ios: ['unblur'], android: ['allow'] }));
+  expect(mockCalls).toEqual(Platform.select({ ios: ['unblur', 'blur 1'], android: ['allow'] }));
 });
