@@ -11,5 +11,9 @@ export const browserDevice: Device = {
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);
   },
+  overrideColorScheme(colorScheme) {
+    document.documentElement.style.colorScheme = colorScheme;
+    return () => document.documentElement.style.removeProperty('color-scheme');
+  },
   hideSplashScreen: () => undefined,
 };

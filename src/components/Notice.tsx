@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/layout';
 import type { Tone } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
@@ -19,16 +20,12 @@ interface NoticeProps {
 export function Notice({ message, tone = 'accent', icon, action }: NoticeProps): ReactElement {
   const { tint, onTint } = useTheme().getToneColors(tone);
   const isAlert = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isAlert ? message : null);
   return (
     <Stack gap="sm" style={[styles.notice, { backgroundColor: tint }]}>
       <Row>
         <Icon name={icon ?? (isAlert ? 'warning' : 'information-circle')} size={18} color={tone} />
-        <AppText
-          variant="caption"
-          role={isAlert ? 'alert' : undefined}
-          aria-live={isAlert ? 'polite' : undefined}
-          style={{ color: onTint }}
-        >
+        <AppText variant="caption" role={isAlert ? 'alert' : undefined} style={{ color: onTint }}>
           {message}
         </AppText>
       </Row>

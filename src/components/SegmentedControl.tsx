@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'accent' : 'secondary'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.3}
                 isCentered
               >
                 {option.label}
@@ -56,7 +56,13 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.button, backgroundColor: colors.track },
+  // Segments that do not fit move to a second row, so that no label breaks inside a word.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.track,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import type { Settings } from '../domain/settings/settings';
+import { useServices } from '../hooks/useServices';
 import { THEMES } from '../theme/theme';
 import { ThemeContext } from '../theme/useTheme';
 
@@ -13,6 +14,10 @@ interface ThemeProviderProps {
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;
+  const { device } = useServices();
+  useEffect(() => {
+    if (preference !== 'system') return device.overrideColorScheme(preference);
+  }, [device, preference]);
   return (
     <ThemeContext value={THEMES[colorScheme]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />

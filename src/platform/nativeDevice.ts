@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
-import { BackHandler, Linking } from 'react-native';
+import { Appearance, BackHandler, Linking } from 'react-native';
 import type { Device } from '../services/coreServices';
 
 const IMPACT_STYLES = {
@@ -18,6 +18,10 @@ export const nativeDevice: Device = {
       return true;
     });
     return () => subscription.remove();
+  },
+  overrideColorScheme(colorScheme) {
+    Appearance.setColorScheme(colorScheme);
+    return () => Appearance.setColorScheme('unspecified');
   },
   hideSplashScreen: hide,
 };

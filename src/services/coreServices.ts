@@ -33,6 +33,8 @@ export interface Device {
   openSystemSettings(): void;
   /** Sends Android's back button to `handler` alone, until the returned function is called. */
   interceptBackButton(handler: () => void): () => void;
+  /** Themes the native dialogs and share sheet, until the returned function is called. */
+  overrideColorScheme(colorScheme: 'light' | 'dark'): () => void;
   hideSplashScreen(): void;
 }
 

@@ -66,6 +66,7 @@ export function createTestCoreServices(): TestCoreServices {
       playHaptic: jest.fn(),
       openSystemSettings: jest.fn(),
       interceptBackButton: jest.fn(() => jest.fn()),
+      overrideColorScheme: jest.fn(() => jest.fn()),
       hideSplashScreen: jest.fn(),
     },
     dateTimePicker: { presentation: 'dialog', open: jest.fn() },

@@ -25,7 +25,7 @@ export function Field({
       </AppText>
       {children}
       {error ? (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {error}
         </AppText>
       ) : null}

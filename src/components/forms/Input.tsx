@@ -36,6 +36,9 @@ export function Input({
       {icon && <Icon name={icon} size={18} color="muted" />}
       <TextInput
         inputMode={isNumeric ? 'decimal' : undefined}
+        // iOS's decimal pad has no return key. This adds a Done button above it.
+        enterKeyHint={isNumeric ? 'done' : undefined}
+        cursorColor={colors.accent}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={1.5}

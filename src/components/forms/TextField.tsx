@@ -26,6 +26,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         ref={ref}
         aria-label={label}
+        accessibilityHint={error?.message ?? hint ?? inputProps.unit}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

@@ -37,7 +37,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={3}>
+          <AppText variant="caption" color="muted" numberOfLines={onPress ? 3 : undefined}>
             {subtitle}
           </AppText>
         ) : null}

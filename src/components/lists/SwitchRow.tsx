@@ -17,7 +17,8 @@ export function SwitchRow({ value, isDisabled, onChange, ...row }: SwitchRowProp
       trailing={
         <Switch
           accessible
-          aria-label={row.title}
+          // Switch, unlike View, does not translate aria-label for the native screen readers.
+          accessibilityLabel={row.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

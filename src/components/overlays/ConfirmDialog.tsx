@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -30,6 +31,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const cancel = (): void => onClose(false);
+  useAnnouncement(`${title} ${message}`);
   return (
     <View style={styles.layer}>
       <Scrim onDismiss={cancel} />

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { InputScrollView } from '../screen/InputScrollView';
 import { Row } from '../Stack';
 import { Scrim } from './Scrim';
 
@@ -19,6 +21,7 @@ export interface SheetProps {
 export function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.layer}>
       <Scrim onDismiss={onClose} />
@@ -36,12 +39,11 @@ export function SheetPanel({ title, onClose, children }: SheetProps): ReactEleme
           </AppText>
           <IconButton icon="close" label="Close" tone="muted" isPlain onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <InputScrollView
           contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
         >
           {children}
-        </ScrollView>
+        </InputScrollView>
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../theme/layout';
@@ -36,14 +37,18 @@ const TOAST_CONFIG: ToastConfig = {
   app: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Shows toasts above the tab bar or a form's Save button. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="app"
       position="bottom"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       bottomOffset={bottom + TAB_BAR_HEIGHT + SPACING.md}
     />
   );

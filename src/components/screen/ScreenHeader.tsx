@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
+
+/** Below this window width, a title beside two buttons would wrap. */
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,6 +31,7 @@ export function ScreenHeader({
   const navigation = useContext(NavigationContext);
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const goBack = onBack ?? (!isInTab && navigation?.canGoBack() ? navigation.goBack : undefined);
+  const titleVariant = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'heading' : 'title';
   return (
     <Stack gap="sm" style={styles.header}>
       <Row style={styles.titleRow}>
@@ -37,7 +41,13 @@ export function ScreenHeader({
           </View>
         )}
         <Stack gap="none" isFlexible>
-          <AppText variant="title" color="accent" role="heading" numberOfLines={2}>
+          <AppText
+            variant={titleVariant}
+            color="accent"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.1}
+          >
             {title}
           </AppText>
           {subtitle ? (

@@ -1,21 +1,21 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme/layout';
 import { StaggerIndexContext } from '../Card';
+import { InputScrollView } from './InputScrollView';
 
 /** A scrolling column of cards, which enter one after another. */
 export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   const bottomInset = useBottomInset();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <InputScrollView
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
     >
       {Children.map(children, (child, index) => (
         <StaggerIndexContext value={index}>{child}</StaggerIndexContext>
       ))}
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { launchApp, renderApp } from '../../../test/support/renderApp';
 import { fillField, pressControl } from '../../../test/support/userActions';
 import { getGoals } from '../../database/goalsRepository';
@@ -58,4 +59,20 @@ test('a unit choice survives a relaunch', async () => {
   await launchApp(services);
   await pressControl('Settings');
   expect(screen.getByRole('radio', { name: 'lb' })).toBeChecked();
+});
+
+test('the dark theme also applies to native dialogs', async () => {
+  const { services } = await renderApp();
+  await pressControl('Settings');
+  await pressControl('Dark');
+  expect(services.device.overrideColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('screen readers announce that a form is invalid', async () => {
+  await openGoals();
+  await fillField('Calories', '1,750');
+  await pressControl('Save goals');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Check the fields marked in red.',
+  );
 });
