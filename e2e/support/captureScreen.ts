@@ -1,9 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { enlargeText } from './enlargeText';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const LAYOUT_DELAY_MS = 250;
+const LARGE_FONT_SCALE = 1.5;
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
@@ -26,9 +28,32 @@ function measureFullHeight(page: Page): Promise<number> {
   });
 }
 
+/** Lists the texts that cross the right edge of the viewport, outside a horizontal scroll view. */
+function listOverflowingTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const horizontalScrollers = [...document.querySelectorAll('div')].filter(
+      (element) => getComputedStyle(element).overflowX === 'auto',
+    );
+    return [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
+      .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
+      .filter((text) => !horizontalScrollers.some((scroller) => scroller.contains(text)))
+      .map((text) => text.textContent);
+  });
+}
+
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  const restoreText = await enlargeText(page, LARGE_FONT_SCALE);
+  await page.setViewportSize({ ...PHONE, height: await measureFullHeight(page) });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${name}-large-text.png` });
+  await restoreText();
+  await page.setViewportSize(PHONE);
+}
+
 /**
  * Writes `screenshots/<name>-<theme>-<size>.png` for both themes, at both phone sizes and, as
- * `full`, at the height of the content. It also checks each theme with axe.
+ * `full`, at the height of the content, and `<name>-large-text.png` at 150% text. It fails on a
+ * serious axe violation in either theme, and on text that overflows the screen's width.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -43,7 +68,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       await page.setViewportSize(size);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${sizeName}.png` });
+      expect.soft(await listOverflowingTexts(page), `${name}, ${sizeName}`).toEqual([]);
     }
     expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+  await captureLargeText(page, name);
 }
