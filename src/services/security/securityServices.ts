@@ -11,6 +11,6 @@ export interface DeviceAuthenticator {
 export interface SecurityServices {
   documents: Documents;
   deviceAuthenticator: DeviceAuthenticator;
-  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
-  setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
+  /** Hides the content in the app switcher. On Android, `isLockEnabled` also blocks screenshots. */
+  setAppSwitcherProtection(isLockEnabled: boolean): Promise<void>;
 }
