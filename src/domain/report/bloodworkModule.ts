@@ -72,7 +72,7 @@ export function createBloodworkContent(
     summaryFigure: {
       label: 'Flagged labs',
       value: formatter.formatNumber(results.filter(isFlagged).length),
-      detail: `of ${formatter.formatCount(results.length, 'result')}`,
+      detail: `of ${formatter.formatCount(results.length, 'result')}, ${flaggedRows.length} still flagged`,
     },
     summaryBlocks: [createSummaryTable(flaggedTable, 'bloodwork')],
     blocks: [

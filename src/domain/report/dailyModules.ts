@@ -1,7 +1,7 @@
 import { createStepsChart } from '../activity/activityCharts';
 import type { ChartColor, ChartDescription } from '../charts/chartDescription';
 import { createDailyChart, type DailyChartInput } from '../charts/dailyChart';
-import type { DailySeries } from '../charts/dailySeries';
+import { bucketSeries, type DailySeries } from '../charts/dailySeries';
 import { createRatingChart, RATING_SCALES, type RatingScale } from '../progress/ratings';
 import { createSleepChart } from '../sleep/sleepChart';
 import { toDayNumber } from '../time/localDate';
@@ -46,6 +46,7 @@ function createDailyContent(
         ]
       : [],
   );
+  const { span } = bucketSeries([], context.range);
   const hasPartialTotal = recordedMeasures.some(
     ({ isDailyTotal, series }) => isDailyTotal && series.at(-1)?.x === today,
   );
@@ -57,6 +58,7 @@ function createDailyContent(
       ...charts.map((chart): Block => ({
         type: 'chart',
         ...chart,
+        caption: span > 1 ? `Averages of ${span} days` : undefined,
         isHalfWidth: charts.length > 1,
       })),
       createPeriodTable(listedMeasures, context),
@@ -162,7 +164,10 @@ export function createActivityContent(
         { name: 'Active energy', unit: 'kcal', series: series.activeKcal },
         context,
       ),
-      createTotalMeasure({ name: 'Workouts', unit: 'min', series: series.workoutMin }, context),
+      createTotalMeasure(
+        { name: 'Time on workout days', unit: 'min', series: series.workoutMin },
+        context,
+      ),
     ],
     context,
   );

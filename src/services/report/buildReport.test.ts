@@ -1,6 +1,7 @@
 import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
 import { createTestJournal } from '../../../test/support/createTestJournal';
 import { seedInjection, seedProduct } from '../../../test/support/doseFixtures';
+import { seedLabPanel } from '../../../test/support/labFixtures';
 import { seedCrowdedJournal } from '../../../test/support/report/seedCrowdedJournal';
 import { createTestFormatter } from '../../../test/support/testLocale';
 import { parseTimestamp, seedMetrics } from '../../../test/support/trendsFixtures';
@@ -130,6 +131,15 @@ test('a month’s average leaves out today’s partial total', async () => {
   saveWaterLog(database, { id: 'b', ml: 250, ...parseTimestamp(TODAY) });
   const { sections } = await buildFor(['nutrition'], { range: { from: '2026-01-12', to: TODAY } });
   expect(sections[0].blocks.at(-1).rows).toEqual([['Jan 2027', '2,000 ml']]);
+});
+
+test('the flagged labs figure says how many markers are flagged at their latest test', async () => {
+  seedLabPanel(database, '2026-12-14', [{ value: 6.2 }]);
+  seedLabPanel(database, '2027-01-04', [{ value: 5.3 }, { name: 'ALT', value: 60 }]);
+  const [{ figures }] = (await buildFor(['bloodwork'])).summary;
+  expect(figures).toEqual([
+    { label: 'Flagged labs', value: '2', detail: 'of 3 results, 1 still flagged' },
+  ]);
 });
 
 test('a year is tabulated by month', async () => {
