@@ -28,6 +28,7 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
+    { name: 'bench', testDir: 'bench/preview', timeout: 0 },
   ],
   webServer: {
     command: `serve dev/dist --listen tcp://127.0.0.1:${PORT} --no-clipboard --no-request-logging`,

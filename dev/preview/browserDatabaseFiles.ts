@@ -6,6 +6,7 @@ import type { SqlConnection, SqlValue } from '../../src/database/sqlConnection';
 import type { DatabaseFiles } from '../../src/services/databaseFiles';
 import type { StartupFault } from '../../src/services/startup/startupFault';
 import { simulateStartupFault } from './security/simulateStartupFault';
+import { STAND_IN_MEASURE_NAME } from './standInMeasure';
 import { readUrlParameter } from './urlParameters';
 
 const fileStore = createStore('ampoule-databases', 'files');
@@ -17,7 +18,9 @@ function createConnection(
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   function saveDatabase(): void {
+    const start = performance.now();
     saveFile(database.export());
+    performance.measure(STAND_IN_MEASURE_NAME, { start });
     // export() resets every PRAGMA.
     database.run('PRAGMA foreign_keys = ON');
   }
@@ -54,10 +57,12 @@ function computeChecksum(passphrase: string): number {
 /** sql.js databases, unencrypted, kept in IndexedDB. The URL's `fault` fails start-up. */
 export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+  const loadStart = performance.now();
   const files = new Map(await entries<string, Uint8Array>(fileStore));
+  performance.measure(STAND_IN_MEASURE_NAME, { start: loadStart });
 
   function readFile(fileName: string): Uint8Array<ArrayBuffer> {
-    return Uint8Array.from(files.get(fileName) ?? []);
+    return new Uint8Array(files.get(fileName) ?? []);
   }
 
   function writeFile(fileName: string, bytes: Uint8Array): void {
@@ -71,7 +76,9 @@ export async function loadBrowserDatabaseFiles(): Promise<DatabaseFiles> {
   }
 
   function openFile(fileName: string): SqlConnection {
+    const start = performance.now();
     const database = new sqlJs.Database(readFile(fileName));
+    performance.measure(STAND_IN_MEASURE_NAME, { start });
     return createConnection(database, (bytes) => writeFile(fileName, bytes));
   }
 
