@@ -10,6 +10,17 @@ import {
   pressOption,
 } from '../support/userActions';
 
+test('the panel list loads older panels as it scrolls', async ({ page }) => {
+  await openPreview(page, { demo: 1300 });
+  await openModule(page, 'Bloodwork');
+  await pressOption(page, 'Panels');
+  await page.getByRole('button', { name: /^4 Jan 2027/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByRole('button', { name: /^10 Jul 2023/ })).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
 test('a lab panel is added, edited and deleted', async ({ page }) => {
   await openPreview(page, { demo: 0 });
   await openModule(page, 'Bloodwork');

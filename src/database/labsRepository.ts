@@ -16,6 +16,9 @@ export interface LabPanelSummary extends LabPanel {
   flaggedCount: number;
 }
 
+/** The cards that fill a tall phone. Each panel costs a count of its markers. */
+export const PANEL_PAGE_SIZE = 12;
+
 const NO_LIMIT = -1;
 
 /** Of two results on one date, the one saved later is the newer. */

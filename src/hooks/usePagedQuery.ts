@@ -9,12 +9,27 @@ export interface PagedRecords<Row> {
   loadMore(): void;
 }
 
+type PagedQuery<Args extends unknown[], Row> = (
+  database: Database,
+  limit: number,
+  ...args: Args
+) => Row[];
+
 /** Like `useJournalQuery`, for a query that takes a row limit. `loadMore` doubles the limit. */
 export function usePagedQuery<Args extends unknown[], Row>(
-  query: (database: Database, limit: number, ...args: Args) => Row[],
+  query: PagedQuery<Args, Row>,
   ...args: Args
 ): PagedRecords<Row> {
-  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
+  return useSizedPagedQuery(FIRST_PAGE_SIZE, query, ...args);
+}
+
+/** Like `usePagedQuery`, with `firstPageSize` as the initial limit. */
+export function useSizedPagedQuery<Args extends unknown[], Row>(
+  firstPageSize: number,
+  query: PagedQuery<Args, Row>,
+  ...args: Args
+): PagedRecords<Row> {
+  const [limit, setLimit] = useState(firstPageSize);
   const records = useJournalQuery<[number, ...Args], Row[]>(query, limit, ...args);
   return {
     records,

@@ -5,9 +5,13 @@ import { ListCard } from '../../components/lists/ListCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { SwipeRow } from '../../components/lists/SwipeRow';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { listLabPanels, type LabPanelSummary } from '../../database/labsRepository';
+import {
+  listLabPanels,
+  PANEL_PAGE_SIZE,
+  type LabPanelSummary,
+} from '../../database/labsRepository';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSizedPagedQuery } from '../../hooks/usePagedQuery';
 import { NoLabResults } from './NoLabResults';
 import { usePanelDeletion } from './usePanelDeletion';
 
@@ -33,7 +37,7 @@ function PanelCard({ panel }: { panel: LabPanelSummary }): ReactElement {
 }
 
 export function PanelList(): ReactElement {
-  const { records, loadMore } = usePagedQuery(listLabPanels);
+  const { records, loadMore } = useSizedPagedQuery(PANEL_PAGE_SIZE, listLabPanels);
   return (
     <VirtualList
       items={records}
