@@ -1,17 +1,21 @@
-import { area, curveLinear, curveMonotoneX, line } from 'd3-shape';
+import { curveLinear, curveMonotoneX, line } from 'd3-shape';
 import type { BarsLayer, LineLayer, Point, PointsLayer } from './chartDescription';
 import type { PathShape, Plot } from './shapes';
 
 const MAX_BAR_WIDTH = 28;
 const BAR_FILL_RATIO = 0.7;
+/** Between closer points a curve looks straight, and takes three times as long to trace. */
+const MIN_CURVE_SPACING = 2;
 const POINT_STYLES = {
   small: { radius: 2, opacity: 0.42 },
   medium: { radius: 3, opacity: 0.55 },
   large: { radius: 5.5, opacity: 1 },
 };
 
-function splitAtGaps(points: Point[], maxGap: number): Point[][] {
-  const segments: Point[][] = [];
+type Segment = [Point, ...Point[]];
+
+function splitAtGaps(points: Point[], maxGap: number): Segment[] {
+  const segments: Segment[] = [];
   let previousX = -Infinity;
   for (const point of points) {
     const segment = segments[segments.length - 1];
@@ -23,24 +27,28 @@ function splitAtGaps(points: Point[], maxGap: number): Point[][] {
 }
 
 export function drawLine(layer: LineLayer, plot: Plot): PathShape[] {
-  const pixelSegments = splitAtGaps(layer.points, layer.maxGap ?? Infinity).map((segment) =>
-    segment.map(({ x, y }): [number, number] => [plot.scaleX(x), plot.scaleY(y)]),
-  );
-  const curve = layer.isSmooth ? curveMonotoneX : curveLinear;
+  const spacing = (plot.right - plot.left) / layer.points.length;
+  const traceLine = line<Point>()
+    .x(({ x }) => plot.scaleX(x))
+    .y(({ y }) => plot.scaleY(y))
+    .curve(layer.isSmooth && spacing >= MIN_CURVE_SPACING ? curveMonotoneX : curveLinear);
+  const segments = splitAtGaps(layer.points, layer.maxGap ?? Infinity).map((points) => ({
+    path: traceLine(points),
+    left: plot.scaleX(points[0].x),
+  }));
   const stroke: PathShape = {
     type: 'path',
-    path: pixelSegments.map((segment) => line().curve(curve)(segment)).join(''),
+    path: segments.map(({ path }) => path).join(''),
     stroke: layer.color,
     strokeWidth: 2,
     dashArray: layer.isDashed ? '4 5' : undefined,
   };
   if (!layer.hasArea) return [stroke];
-  const traceArea = area()
-    .curve(curve)
-    .y0(plot.bottom)
-    .y1(([, y]) => y);
-  const path = pixelSegments.map((segment) => traceArea(segment)).join('');
-  return [{ type: 'path', path, fill: layer.color, isFading: true, opacity: 0.26 }, stroke];
+  const areaPath = segments.map(({ path, left }) => `${path}V${plot.bottom}H${left}Z`).join('');
+  return [
+    { type: 'path', path: areaPath, fill: layer.color, isFading: true, opacity: 0.26 },
+    stroke,
+  ];
 }
 
 export function drawBars(layer: BarsLayer, plot: Plot): PathShape[] {
