@@ -1,7 +1,13 @@
 import type { Formatter } from '../format/formatter';
 import { toDayNumber, type DateRange } from '../time/localDate';
-import type { ChartColor, ChartDescription, Layer, YAxis } from './chartDescription';
-import { bucketSeries, describeBucket, type DailySeries } from './dailySeries';
+import type { ChartColor, ChartDescription, Layer, Point, YAxis } from './chartDescription';
+import {
+  bucketSeries,
+  describeBucket,
+  smoothBuckets,
+  TREND_RADIUS,
+  type DailySeries,
+} from './dailySeries';
 import { getExtent } from './valueScale';
 import { createDateAxis } from './xAxes';
 
@@ -16,7 +22,8 @@ export interface DailyChartInput {
 interface DailyChartStyle {
   /** Starts the summary. */
   name: string;
-  type: 'bars' | 'line';
+  /** `trend` is a dot for each value and a smoothed line through them. */
+  type: 'bars' | 'trend';
   color: ChartColor;
   yAxis: YAxis;
   formatValue(value: number): string;
@@ -34,6 +41,22 @@ function summarizeSeries({ series, formatter }: DailyChartInput, style: DailyCha
   return `${style.name} on ${days}: latest ${style.formatValue(latest.y)}, lowest ${min}, highest ${max}.`;
 }
 
+function createTrendLayers(points: Point[], span: number, color: ChartColor): Layer[] {
+  const trend = smoothBuckets({ span, points });
+  return [
+    { type: 'points', points, color, size: getPointSize(points) },
+    {
+      type: 'line',
+      points: trend,
+      color,
+      isSmooth: true,
+      hasArea: true,
+      maxGap: span * TREND_RADIUS,
+    },
+    { type: 'points', points: trend.slice(-1), color },
+  ];
+}
+
 /** A chart of one value a day. Long ranges show averages, and days without a value stay blank. */
 export function createDailyChart(input: DailyChartInput, style: DailyChartStyle): ChartDescription {
   const { series, range, formatter } = input;
@@ -45,18 +68,7 @@ export function createDailyChart(input: DailyChartInput, style: DailyChartStyle)
   const layers: Layer[] =
     style.type === 'bars'
       ? [{ type: 'bars', points, color, span, highlightedX: points.at(-1)?.x }]
-      : [
-          {
-            type: 'line',
-            points: visiblePoints,
-            color,
-            isSmooth: true,
-            hasArea: span > 1,
-            maxGap: span,
-          },
-          { type: 'points', points: visiblePoints, color, size: getPointSize(points) },
-          { type: 'points', points: visiblePoints.slice(-1), color },
-        ];
+      : createTrendLayers(visiblePoints, span, color);
   return {
     summary: summarizeSeries(input, style),
     xAxis: createDateAxis(range, formatter),

@@ -7,6 +7,8 @@ export type DailySeries = Point[];
 
 const MAX_DAILY_RANGE_DAYS = 45;
 const MAX_WEEKLY_RANGE_DAYS = 400;
+/** In buckets. A neighbor at this distance has no weight in the trend. */
+export const TREND_RADIUS = 5;
 
 interface BucketedSeries {
   /** The number of days in each bucket. */
@@ -38,6 +40,20 @@ export function bucketSeries(series: DailySeries, range: DateRange): BucketedSer
     }
   }
   return { span, points: buckets.map(({ center, sum, count }) => ({ x: center, y: sum / count })) };
+}
+
+/** Replaces each value by a mean of its neighbors, in which the nearer ones weigh more. */
+export function smoothBuckets({ span, points }: BucketedSeries): Point[] {
+  return points.map(({ x }, index) => {
+    let sum = 0;
+    let totalWeight = 0;
+    for (const neighbor of points.slice(Math.max(index - TREND_RADIUS, 0), index + TREND_RADIUS)) {
+      const weight = Math.max(TREND_RADIUS - Math.abs(neighbor.x - x) / span, 0);
+      sum += neighbor.y * weight;
+      totalWeight += weight;
+    }
+    return { x, y: sum / totalWeight };
+  });
 }
 
 /** Names the days of a bucket that lie in `range`: `Mon 11 Jan`, `Average, 5 Jan – 11 Jan`. */

@@ -29,7 +29,7 @@ export function createRatingChart(scale: RatingScale, input: DailyChartInput): C
   return createDailyChart(input, {
     name,
     color,
-    type: 'line',
+    type: 'trend',
     yAxis: { formatTick: formatNumber, fixedTicks: [1, 3, 5] },
     formatValue: (rating) => `${formatNumber(rating, 1)} of 5`,
   });

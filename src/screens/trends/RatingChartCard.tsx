@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Chart } from '../../components/charts/Chart';
 import { ModuleCard } from '../../components/ModuleCard';
@@ -46,6 +47,11 @@ export function RatingChartCard({
         <ValueText value={formatter.formatNumber(mean, 1, 1)} suffix="/ 5 average" />
       )}
       <Chart description={chart} height={onOpen ? 110 : 150} />
+      {!onOpen && series.length > 1 && (
+        <AppText variant="caption" color="muted">
+          Dots: your ratings · line: their trend
+        </AppText>
+      )}
     </ModuleCard>
   );
 }
