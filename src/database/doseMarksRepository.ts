@@ -1,6 +1,6 @@
 import { and, between, eq, exists, lt, max, sql } from 'drizzle-orm';
 import type { MarkedDose } from '../domain/progress/doseMarks';
-import type { DateRange } from '../domain/time/localDate';
+import type { DateRange, LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
 import { prepareOnce } from './prepareOnce';
 import { injections, products, type Product } from './schema/doses';
@@ -25,6 +25,8 @@ export function listDosedProducts(database: Database): DosedProduct[] {
   return getDosedProductsQuery(database).all();
 }
 
+type MarkedDoseRow = [LocalDate, number, MarkedDose['unit'], number | null];
+
 const getMarkedDosesQuery = prepareOnce((database) => {
   const { localDate, dose, unit, convertedDose } = injections;
   const from = sql.placeholder('from');
@@ -48,5 +50,12 @@ export function listMarkedDoses(
   productId: string,
   range: DateRange,
 ): MarkedDose[] {
-  return getMarkedDosesQuery(database).all({ productId, ...range });
+  // Without a JIT, Drizzle's row mapping takes longer than the query.
+  const rows = getMarkedDosesQuery(database).values({ productId, ...range }) as MarkedDoseRow[];
+  return rows.map((row) => ({
+    localDate: row[0],
+    dose: row[1],
+    unit: row[2],
+    convertedDose: row[3],
+  }));
 }

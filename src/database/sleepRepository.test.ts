@@ -2,6 +2,7 @@ import { createTestJournal } from '../../test/support/createTestJournal';
 import { createSleepEntry } from '../../test/support/trendsFixtures';
 import { toDayNumber } from '../domain/time/localDate';
 import {
+  getMeanSleepQuality,
   getSleepDurationSeries,
   getSleepQualitySeries,
   getUsualSleepTimes,
@@ -38,6 +39,15 @@ test('a nap adds its own duration to the day', async () => {
 test("a day's quality is weighted by duration", async () => {
   const database = await createDatabaseWith(NIGHT, NAP);
   expect(getSleepQualitySeries(database, YEAR)[0].y).toBeCloseTo((5 * 8 + 2) / 9);
+});
+
+test('each day counts once in the mean quality', async () => {
+  const shortNight = createSleepEntry('2027-01-11 03:00', '2027-01-11 07:00', 1);
+  expect(getMeanSleepQuality(await createDatabaseWith(NIGHT, shortNight), YEAR)).toBe(3);
+});
+
+test('a range without sleep has no mean quality', async () => {
+  expect(getMeanSleepQuality(await createDatabaseWith(), YEAR)).toBeNull();
 });
 
 test('a nap does not shift the usual times', async () => {

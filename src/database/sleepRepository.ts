@@ -1,4 +1,4 @@
-import { and, gt, lt, max, ne, sql, sum } from 'drizzle-orm';
+import { and, between, gt, lt, max, ne, sql, sum } from 'drizzle-orm';
 import { toSleepColumns, type SleepEntry, type SleepPeriod } from '../domain/sleep/sleepLog';
 import { averageSleepTimes, type SleepTimes } from '../domain/sleep/sleepTimes';
 import { addDays, type DateRange } from '../domain/time/localDate';
@@ -55,10 +55,27 @@ export function hasOverlappingSleep(
 export const getSleepDurationSeries = defineDailySeries(sleepLogs, sum(sleepLogs.durationMin));
 
 /** Weighted by duration, so that a nap counts for less than the night. */
-export const getSleepQualitySeries = defineDailySeries(
-  sleepLogs,
-  sql`total(${sleepLogs.quality} * ${sleepLogs.durationMin}) / sum(${sleepLogs.durationMin})`,
-);
+const DAILY_QUALITY = sql`total(${sleepLogs.quality} * ${sleepLogs.durationMin}) / sum(${sleepLogs.durationMin})`;
+
+export const getSleepQualitySeries = defineDailySeries(sleepLogs, DAILY_QUALITY);
+
+const getMeanQualityQuery = prepareOnce((database) => {
+  const days = database
+    .select({ quality: DAILY_QUALITY.as('dailyQuality') })
+    .from(sleepLogs)
+    .where(between(sleepLogs.localDate, sql.placeholder('from'), sql.placeholder('to')))
+    .groupBy(sleepLogs.localDate)
+    .as('days');
+  return database
+    .select({ mean: sql<number | null>`avg(${days.quality})` })
+    .from(days)
+    .prepare();
+});
+
+/** The mean of `getSleepQualitySeries`. Null when `range` has no sleep. */
+export function getMeanSleepQuality(database: Database, { from, to }: DateRange): number | null {
+  return getMeanQualityQuery(database).get({ from, to })?.mean ?? null;
+}
 
 /** The mean bedtime and wake time of each day's longest sleep. */
 export function getUsualSleepTimes(database: Database, range: DateRange): SleepTimes | null {

@@ -9,7 +9,12 @@ import { listDosedProducts, listMarkedDoses, type DosedProduct } from './doseMar
 import { prepareOnce } from './prepareOnce';
 import { goals } from './schema/goals';
 import type { BodyMetric } from './schema/progress';
-import { getSleepDurationSeries, getSleepQualitySeries, listSleepLogs } from './sleepRepository';
+import {
+  getMeanSleepQuality,
+  getSleepDurationSeries,
+  getSleepQualitySeries,
+  listSleepLogs,
+} from './sleepRepository';
 
 /** As the chosen product of the weight chart, this hides the doses. */
 export const NO_PRODUCT_ID = 'none';
@@ -32,7 +37,7 @@ export interface SleepTrend {
   /** Counts a sleep of any date. */
   hasEntries: boolean;
   durations: DailySeries;
-  qualities: DailySeries;
+  meanQuality: number | null;
 }
 
 const getTargetQuery = prepareOnce((database) =>
@@ -82,7 +87,7 @@ export function getSleepTrend(database: Database, range: DateRange): SleepTrend 
   return {
     hasEntries: durations.length > 0 || listSleepLogs(database, 1).length > 0,
     durations,
-    qualities: getSleepQualitySeries(database, range),
+    meanQuality: getMeanSleepQuality(database, range),
   };
 }
 

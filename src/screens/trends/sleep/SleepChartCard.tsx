@@ -19,7 +19,7 @@ interface SleepChartCardProps {
 export function SleepChartCard({ trend, range, onOpen }: SleepChartCardProps): ReactElement {
   const formatter = useFormatter();
   const meanMinutes = getMeanValue(trend.durations);
-  const meanQuality = getMeanValue(trend.qualities);
+  const { meanQuality } = trend;
   const chart = useMemo(
     () => createSleepChart({ series: trend.durations, range, formatter }),
     [trend, range, formatter],

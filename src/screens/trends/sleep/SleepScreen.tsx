@@ -3,7 +3,11 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SwipeRow } from '../../../components/lists/SwipeRow';
 import type { SleepLog } from '../../../database/schema/progress';
-import { getUsualSleepTimes, listSleepLogs } from '../../../database/sleepRepository';
+import {
+  getSleepQualitySeries,
+  getUsualSleepTimes,
+  listSleepLogs,
+} from '../../../database/sleepRepository';
 import { getSleepTrend } from '../../../database/trendQueries';
 import { getRatingLabel } from '../../../domain/progress/ratings';
 import type { DateRange } from '../../../domain/time/localDate';
@@ -22,6 +26,7 @@ import { useSleepDeletion } from './useSleepDeletion';
 function SleepOverview({ range }: { range: DateRange }): ReactElement {
   const { formatTime } = useFormatter();
   const trend = useJournalQuery(getSleepTrend, range);
+  const qualities = useJournalQuery(getSleepQualitySeries, range);
   const usualTimes = useJournalQuery(getUsualSleepTimes, range);
   return (
     <>
@@ -34,7 +39,7 @@ function SleepOverview({ range }: { range: DateRange }): ReactElement {
               { label: 'Average wake time', value: formatTime(usualTimes.wakeTime) },
             ]}
           />
-          <RatingChartCard scale="sleepQuality" series={trend.qualities} range={range} />
+          <RatingChartCard scale="sleepQuality" series={qualities} range={range} />
         </>
       )}
     </>
