@@ -1,7 +1,8 @@
 import { linearRegression } from 'simple-statistics';
 import type { DailySeries } from '../charts/dailySeries';
 import type { Formatter } from '../format/formatter';
-import { convertFromKg } from '../units/units';
+import { roundTo } from '../numbers/roundTo';
+import { convertFromKg, type WeightUnit } from '../units/units';
 
 export const AVERAGE_WINDOW_DAYS = 7;
 /** A rate from a shorter span is mostly day-to-day variation. */
@@ -29,12 +30,21 @@ export function computeChange(series: DailySeries): number | null {
   return first && last && first !== last ? last.y - first.y : null;
 }
 
+/** The number of days from the first value to the last. */
+export function countSpanDays(series: DailySeries): number {
+  return (series.at(-1)?.x ?? 0) - (series[0]?.x ?? 0);
+}
+
 /** The least-squares slope per week. Gives null unless the series spans a week. */
 export function computeWeeklyRate(series: DailySeries): number | null {
+  if (countSpanDays(series) < MIN_RATE_SPAN_DAYS) return null;
   const firstDay = series[0]?.x ?? 0;
-  const lastDay = series.at(-1)?.x ?? 0;
-  if (lastDay - firstDay < MIN_RATE_SPAN_DAYS) return null;
   return linearRegression(series.map(({ x, y }) => [x - firstDay, y])).m * 7;
+}
+
+/** Whether `changeKg` is shown as 0.0 in `unit`. */
+export function isWeightChangeZero(changeKg: number, unit: WeightUnit): boolean {
+  return roundTo(Math.abs(convertFromKg(changeKg, unit)), 1) === 0;
 }
 
 /** `−2.1 kg`, in the user's unit. */

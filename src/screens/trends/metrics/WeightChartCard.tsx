@@ -7,9 +7,13 @@ import { ModuleCard } from '../../../components/ModuleCard';
 import { ValueText } from '../../../components/ValueText';
 import type { WeightTrend } from '../../../database/trendQueries';
 import { clipSeries, createWeightChart } from '../../../domain/progress/weightChart';
-import { computeChange, formatWeightChange } from '../../../domain/progress/weightTrend';
+import {
+  computeChange,
+  formatWeightChange,
+  isWeightChangeZero,
+} from '../../../domain/progress/weightTrend';
 import type { DateRange } from '../../../domain/time/localDate';
-import { convertFromKg } from '../../../domain/units/units';
+import { convertFromKg, type WeightUnit } from '../../../domain/units/units';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MODULES } from '../modules';
 
@@ -21,8 +25,9 @@ interface WeightChartCardProps {
   children?: ReactNode;
 }
 
-function getChangeIcon(changeKg: number): IconName | undefined {
-  if (changeKg === 0) return undefined;
+/** A change that is shown as 0.0 has no direction. */
+function getChangeIcon(changeKg: number, unit: WeightUnit): IconName | undefined {
+  if (isWeightChangeZero(changeKg, unit)) return undefined;
   return changeKg < 0 ? 'trending-down' : 'trending-up';
 }
 
@@ -44,12 +49,24 @@ export function WeightChartCard({
   const target =
     targetKg === null ? '' : ` · target ${formatNumber(convertFromKg(targetKg, weightUnit), 1)}`;
   const hasDoseTicks = chart.layers.some(({ type }) => type === 'events');
+
+  function getCaption(): string {
+    if (latest && visibleSeries.length === 0) {
+      return `Last entry: ${formatter.formatDate(latest.localDate, 'medium')}`;
+    }
+    const doses = product && hasDoseTicks ? ` · ticks: ${product.name} doses` : '';
+    return `${visibleSeries.length > 1 ? 'Line' : 'Dot'}: 7-day average${doses}`;
+  }
+
   return (
     <ModuleCard
       {...MODULES.weight.card}
       accessory={
         changeKg !== null && (
-          <Badge label={formatWeightChange(formatter, changeKg)} icon={getChangeIcon(changeKg)} />
+          <Badge
+            label={formatWeightChange(formatter, changeKg)}
+            icon={getChangeIcon(changeKg, weightUnit)}
+          />
         )
       }
       onPress={onOpen}
@@ -62,9 +79,9 @@ export function WeightChartCard({
         />
       )}
       <Chart description={chart} height={visibleSeries.length > 0 ? 210 : 110} />
-      {visibleSeries.length > 1 && (
-        <AppText variant="caption" color="muted" numberOfLines={2}>
-          Line: 7-day average{product && hasDoseTicks ? ` · ticks: ${product.name} doses` : ''}
+      {(visibleSeries.length !== 1 || hasDoseTicks) && (
+        <AppText variant="caption" color="muted">
+          {getCaption()}
         </AppText>
       )}
       {children}

@@ -8,6 +8,7 @@ import { getMetricTrend } from '../../../database/trendQueries';
 import {
   computeChange,
   computeMovingAverage,
+  countSpanDays,
   formatWeightChange,
 } from '../../../domain/progress/weightTrend';
 import { getTrailingRange } from '../../../domain/time/localDate';
@@ -38,7 +39,10 @@ export function WeightHomeCard(): ReactElement {
   const footer =
     changeKg === null
       ? { title: formatter.formatDay(latest.localDate, today), caption: 'last entry' }
-      : { title: formatWeightChange(formatter, changeKg), caption: `in ${DAY_COUNT} days` };
+      : {
+          title: formatWeightChange(formatter, changeKg),
+          caption: `in ${formatter.formatCount(countSpanDays(series), 'day')}`,
+        };
   return (
     <ModuleCard {...MODULES.weight.card} onPress={openHistory}>
       <ValueText value={formatter.formatWeight(latest.value)} suffix={formatter.weightUnit} />

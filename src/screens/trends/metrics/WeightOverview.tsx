@@ -8,6 +8,7 @@ import {
   computeMovingAverage,
   computeWeeklyRate,
   formatWeightChange,
+  isWeightChangeZero,
 } from '../../../domain/progress/weightTrend';
 import type { DateRange } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -41,10 +42,15 @@ export function WeightOverview({ range }: { range: DateRange }): ReactElement {
     });
   }
   if (latest && targetKg !== null) {
-    statistics.push({
-      label: latest.value < targetKg ? 'Below target' : 'Above target',
-      value: formatWeight(Math.abs(latest.value - targetKg)),
-    });
+    const differenceKg = latest.value - targetKg;
+    statistics.push(
+      isWeightChangeZero(differenceKg, formatter.weightUnit)
+        ? { label: 'At target', value: formatWeight(targetKg) }
+        : {
+            label: differenceKg < 0 ? 'Below target' : 'Above target',
+            value: formatWeight(Math.abs(differenceKg)),
+          },
+    );
   }
 
   return (

@@ -9,6 +9,7 @@ import {
   startEntry,
 } from '../../../../test/support/userActions';
 import { findLatestBodyMetric, listBodyMetrics } from '../../../database/bodyMetricsRepository';
+import { getGoals, saveGoals } from '../../../database/goalsRepository';
 
 function seedWeights(database) {
   seedMetrics(database, 'weight', { '2026-11-01': 95, '2027-01-01': 90, '2027-01-08': 89 });
@@ -115,4 +116,26 @@ test('a mood from before the period gives an empty chart, not the first-entry ca
   await renderApp({ seed: (database) => seedMetrics(database, 'mood', { '2026-06-01': 3 }) });
   await pressControl('Trends', /tab/);
   expect(screen.getByRole('img', { name: 'Mood: no entries in this period.' })).toBeOnTheScreen();
+});
+
+test('Home names the days that a weight change really spans', async () => {
+  await renderApp({ seed: seedWeights });
+  expect(screen.getByText('in 7 days')).toBeOnTheScreen();
+});
+
+test('a weight equal to the target is neither above nor below it', async () => {
+  await renderApp({
+    seed(database) {
+      seedWeights(database);
+      saveGoals(database, { ...getGoals(database), weightTargetKg: 89.02 });
+    },
+  });
+  await pressControl('Open Weight');
+  expect(screen.getByLabelText('At target: 89.0 kg')).toBeOnTheScreen();
+});
+
+test('a weight from before the period is shown with its date', async () => {
+  await renderApp({ seed: (database) => seedMetrics(database, 'weight', { '2026-06-01': 90 }) });
+  await pressControl('Open Weight');
+  expect(screen.getByText('Last entry: 1 Jun 2026')).toBeOnTheScreen();
 });
