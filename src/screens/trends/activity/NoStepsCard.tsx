@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ModuleCard } from '../../../components/ModuleCard';
-import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSettings';
 import { STEPS_CARD } from '../modules';
 import { useHealthStore } from './HealthProvider';
@@ -12,7 +11,6 @@ import { useHealthStore } from './HealthProvider';
 /** The steps card on Home or Trends while there are no steps to show. */
 export function NoStepsCard({ onOpen }: { onOpen(): void }): ReactElement {
   const { navigate } = useNavigation();
-  const { name } = useServices().healthSource;
   const isConnected = useSetting('healthConnected');
   const isSyncing = useStore(useHealthStore(), ({ status }) => status === 'syncing');
   const connectedMessage = isSyncing ? 'Reading…' : 'No recent steps';
@@ -25,9 +23,8 @@ export function NoStepsCard({ onOpen }: { onOpen(): void }): ReactElement {
       };
   return (
     <ModuleCard {...STEPS_CARD} onPress={onOpen}>
-      <AppText variant="bodyStrong">{isConnected ? connectedMessage : 'Not connected'}</AppText>
       <AppText variant="caption" color="muted">
-        Steps and workouts come from {name}.
+        {isConnected ? connectedMessage : 'Not connected'}
       </AppText>
       <Button {...action} tone="success" isCompact style={{ marginTop: 'auto' }} />
     </ModuleCard>
