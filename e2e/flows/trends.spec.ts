@@ -1,3 +1,5 @@
+import type { Locator, Page } from '@playwright/test';
+import { dragFinger } from '../support/dragFinger';
 import { expect, test } from '../support/test';
 import {
   fillField,
@@ -86,4 +88,26 @@ test('a horizontal drag on a chart moves the readout', async ({ page }) => {
   await chart.hover({ position: { x: 320, y: 50 } });
   await page.mouse.up();
   await expect(chart.getByText(/^Mon,? 11 Jan$/)).toBeVisible();
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  async function dragOnWeightChart(page: Page, offset: { x: number; y: number }): Promise<Locator> {
+    await openPreview(page, { demo: 30 });
+    await pressTab(page, 'Trends');
+    const chart = page.getByRole('img', { name: /^Weight on/ });
+    await dragFinger(chart.getByTestId('chart-readout'), offset);
+    return chart;
+  }
+
+  test('a vertical drag on a chart scrolls the screen', async ({ page }) => {
+    await dragOnWeightChart(page, { x: 4, y: -300 });
+    await expect(page.getByRole('button', { name: 'Open Weight' })).not.toBeInViewport();
+  });
+
+  test('a horizontal drag on a chart reads a value', async ({ page }) => {
+    const chart = await dragOnWeightChart(page, { x: 120, y: 4 });
+    await expect(chart.getByText(/^\d+\.\d kg$/)).toBeVisible();
+  });
 });

@@ -12,6 +12,8 @@ import {
   startEntry,
 } from '../support/userActions';
 
+const LONG_NAME = 'Compounded semaglutide with cyanocobalamin, second batch 24B';
+
 test('Trends in each period', async ({ page }) => {
   await openPreview(page, { demo: 400 });
   await pressTab(page, 'Trends');
@@ -43,6 +45,19 @@ test('histories', async ({ page }) => {
     await captureScreen(page, `${name.toLowerCase()}-history`);
     await pressButton(page, 'Back');
   }
+});
+
+test('a long product name on the weight chart', async ({ page }) => {
+  await openPreview(page, { demo: 120 });
+  await openModule(page, 'Inventory');
+  await pressButton(page, /^Tirzepatide, /);
+  await pressButton(page, 'Edit product');
+  await fillField(page, 'Name', LONG_NAME);
+  await pressButton(page, 'Save product');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openModule(page, 'Weight');
+  await captureScreen(page, 'weight-long-product-name');
 });
 
 test('empty Trends and a first entry', async ({ page }) => {
