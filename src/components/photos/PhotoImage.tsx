@@ -9,6 +9,9 @@ import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
+/** Larger text would break mid-word in a grid tile. */
+const THUMBNAIL_MAX_FONT_SCALE = 1.15;
+
 interface PhotoLayoutProps {
   /** Read by screen readers. Omit it inside a control that has its own label. */
   label?: string;
@@ -85,8 +88,18 @@ export function StoredPhotoImage({
     <PhotoFrame {...layout} dataUri={isLoaded ? result.dataUri : null}>
       {isMissing && <Icon name="image-outline" size={isCompact ? 18 : 28} />}
       {isMissing && !isCompact && (
-        <AppText variant="caption" color="secondary" isCentered>
+        <AppText
+          variant="caption"
+          color="secondary"
+          isCentered
+          maxFontSizeMultiplier={variant === 'thumbnail' ? THUMBNAIL_MAX_FONT_SCALE : undefined}
+        >
           Photo unavailable
+        </AppText>
+      )}
+      {isMissing && !isCompact && variant === 'full' && (
+        <AppText variant="small" color="secondary" isCentered>
+          Its file is missing or could not be read.
         </AppText>
       )}
     </PhotoFrame>

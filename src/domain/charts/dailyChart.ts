@@ -53,7 +53,7 @@ function createTrendLayers(points: Point[], span: number, color: ChartColor): La
       hasArea: true,
       maxGap: span * TREND_RADIUS,
     },
-    { type: 'points', points: trend.slice(-1), color },
+    { type: 'points', points: points.slice(-1), color },
   ];
 }
 

@@ -49,7 +49,7 @@ export function RatingChartCard({
       <Chart description={chart} height={onOpen ? 110 : 150} />
       {!onOpen && series.length > 1 && (
         <AppText variant="caption" color="muted">
-          Dots: your ratings · line: their trend
+          Dots: ratings · line: smoothed trend
         </AppText>
       )}
     </ModuleCard>
