@@ -39,6 +39,17 @@ describe.each(Object.entries(FAULT_INJECTORS))('with the fault %s', (fault, inje
   });
 });
 
+test('start-up deletes a photo that no record names, and keeps the others', async () => {
+  const phone = await createPhone({ photoCount: 1 });
+  const expectedFileNames = await phone.photoStore.listFileNames();
+  await phone.photoStore.writePhoto('orphan', {
+    full: Uint8Array.of(1),
+    thumbnail: Uint8Array.of(2),
+  });
+  await startApp(phone, 'launch');
+  expect(await phone.photoStore.listFileNames()).toEqual(expectedFileNames);
+});
+
 test('the database and its write-ahead log hold no plaintext', async () => {
   const phone = await createPhone();
   await withSession(phone, ({ journal }) => {

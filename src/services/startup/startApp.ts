@@ -1,3 +1,4 @@
+import { deleteOrphanedPhotos } from '../photos/photoRecords';
 import { eraseAllData } from '../security/eraseAllData';
 import type { Services } from '../services';
 import { BACKUP_FILE_NAME } from './fileNames';
@@ -28,7 +29,9 @@ export async function startApp(services: Services, reason: StartReason): Promise
     return { status: 'failed', fault: 'incompleteErase' };
   }
   try {
-    return { status: 'ready', session: await openSession(services) };
+    const session = await openSession(services);
+    await deleteOrphanedPhotos(services.photoStore, session.journal.database);
+    return { status: 'ready', session };
   } catch (error) {
     return { status: 'failed', fault: classifyFault(error) };
   }
