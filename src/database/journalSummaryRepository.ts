@@ -1,7 +1,8 @@
-import { and, asc, count, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { LocalDate } from '../domain/time/localDate';
 import type { Database } from './database';
+import { prepareOnce } from './prepareOnce';
 import { chatThreads } from './schema/chat';
 import { injections, products } from './schema/doses';
 import { meals, waterLogs } from './schema/food';
@@ -52,21 +53,26 @@ export function countRecords(database: Database): RecordCount[] {
     .filter((recordCount) => recordCount.count > 0);
 }
 
+const getFirstDateQueries = prepareOnce((database) =>
+  Object.values<RecordSource & { table: { localDate: SQLiteColumn } }>(DATED_SOURCES).map(
+    ({ table, filter }) =>
+      database
+        .select({ localDate: table.localDate })
+        .from(table)
+        .where(and(filter, gt(table.localDate, sql.placeholder('afterDate'))))
+        .orderBy(asc(table.localDate))
+        .limit(1)
+        .prepare(),
+  ),
+);
+
 /** Returns the earliest date after `afterDate` that has a record. Null searches all dates. */
 export function findFirstRecordDate(
   database: Database,
   afterDate: LocalDate | null,
 ): LocalDate | null {
-  const firstDates = Object.values<RecordSource & { table: { localDate: SQLiteColumn } }>(
-    DATED_SOURCES,
-  ).flatMap(({ table, filter }) =>
-    database
-      .select({ localDate: table.localDate })
-      .from(table)
-      .where(and(filter, gt(table.localDate, afterDate ?? '')))
-      .orderBy(asc(table.localDate))
-      .limit(1)
-      .all(),
+  const firstDates = getFirstDateQueries(database).flatMap((query) =>
+    query.all({ afterDate: afterDate ?? '' }),
   );
   return firstDates.map(({ localDate }) => String(localDate)).sort()[0] ?? null;
 }
