@@ -16,7 +16,7 @@ export function SecuritySettings(): ReactElement {
       <ListRow
         icon="shield-checkmark"
         tone="success"
-        title="Backup and restore"
+        title="Backup and import"
         subtitle={lastBackupText}
         onPress={() => navigation.navigate('BackupAndImport')}
       />

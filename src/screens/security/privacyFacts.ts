@@ -81,7 +81,12 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'lock-closed',
         title: 'Lock',
-        text: 'With the lock on, Ampoule asks for your face, fingerprint or passcode, and hides itself in the app switcher. Your phone does the check and tells Ampoule only the result.',
+        text: 'With the lock on, Ampoule asks for your face, fingerprint or passcode. Your phone does the check and tells Ampoule only the result.',
+      },
+      {
+        icon: 'eye-off',
+        title: 'App switcher',
+        text: 'Ampoule hides your journal in the app switcher. On Android 12 and older, this needs the lock to be on.',
       },
       {
         icon: 'heart',
