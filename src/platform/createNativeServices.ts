@@ -27,7 +27,7 @@ export function createNativeServices(): Services {
     plainStorage: AsyncStorage,
     lifecycle: appLifecycle,
     device: nativeDevice,
-    dateTimePicker: createNativeDateTimePicker(locale.uses24HourClock),
+    dateTimePicker: createNativeDateTimePicker(systemClock, locale.uses24HourClock),
     ...createReminderServices(),
     ...createHealthServices(),
     ...createPhotoServices(),

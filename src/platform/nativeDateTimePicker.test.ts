@@ -12,7 +12,7 @@ afterEach(() => jest.restoreAllMocks());
 
 function createPicker(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
-  return createNativeDateTimePicker(true);
+  return createNativeDateTimePicker({ getTimeZone: () => 'Pacific/Auckland' }, true);
 }
 
 test.each([
@@ -30,9 +30,20 @@ test('a dismissed Android dialog gives null', async () => {
   expect(await createPicker('android').open({ mode: 'time', value: '08:00' })).toBeNull();
 });
 
+test("Android's maximum date ends with that day in the device's time zone", () => {
+  const request = { mode: 'date', value: '2027-01-11', maximumDate: '2027-01-11' };
+  void createPicker('android').open(request);
+  expect(DateTimePickerAndroid.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      maximumDate: new Date('2027-01-11T10:59:00Z'),
+      timeZoneName: 'Pacific/Auckland',
+    }),
+  );
+});
+
 test('iOS reports a picked date as text', () => {
   const onChange = jest.fn();
   const element = createPicker('ios').InlinePicker({ mode: 'date', value: '2027-01-11', onChange });
-  element.props.onValueChange({}, new Date('2027-01-04T12:00:00Z'));
+  element.props.onValueChange({}, new Date('2027-01-03T23:00:00Z'));
   expect(onChange).toHaveBeenCalledWith('2027-01-04');
 });
