@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 /** Larger text would break mid-word in a grid tile. */
-const THUMBNAIL_MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALES: Record<PhotoVariant, number> = { thumbnail: 1.15, full: 2 };
 
 interface PhotoLayoutProps {
   /** Read by screen readers. Omit it inside a control that has its own label. */
@@ -92,7 +92,7 @@ export function StoredPhotoImage({
           variant="caption"
           color="secondary"
           isCentered
-          maxFontSizeMultiplier={variant === 'thumbnail' ? THUMBNAIL_MAX_FONT_SCALE : undefined}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         >
           Photo unavailable
         </AppText>

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -12,6 +12,7 @@ import {
   startEntry,
 } from '../../../test/support/userActions';
 import { findPhoto } from '../../database/photosRepository';
+import { startApp } from '../../services/startup/startApp';
 
 const TAKE_PHOTO = 'Take a photo with the camera';
 const PHOTOS = [
@@ -189,14 +190,21 @@ describe('the comparison', () => {
 });
 
 describe('a launch', () => {
-  test('deletes only the photos that no record names', async () => {
+  test('has deleted the orphaned photos before any screen can save one', async () => {
     const services = createTestServices();
-    for (const id of ['kept', 'orphan']) await services.photoStore.writePhoto(id, SAMPLE_PHOTO);
-    await renderApp({
-      services,
-      seed: (database) => seedPhotoRecord(database, 'kept', '2027-01-09'),
+    await services.photoStore.writePhoto('orphan', SAMPLE_PHOTO);
+    await startApp(services, 'launch');
+    expect(await services.photoStore.listFileNames()).toEqual([]);
+  });
+
+  test('deletes no photo when the journal fails to open', async () => {
+    const services = createTestServices();
+    await services.photoStore.writePhoto('stored', SAMPLE_PHOTO);
+    jest.spyOn(services.databaseFiles, 'open').mockImplementationOnce(() => {
+      throw new Error('disk I/O error');
     });
-    await waitFor(async () => expect(await services.photoStore.listFileNames()).toEqual(['kept']));
+    await startApp(services, 'launch');
+    expect(await services.photoStore.listFileNames()).toEqual(['stored']);
   });
 
   test('reopens the form with the photo of an interrupted pick', async () => {
