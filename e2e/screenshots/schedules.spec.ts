@@ -65,8 +65,10 @@ test('schedules', async ({ page }) => {
   await openModule(page, 'Schedules');
   await captureScreen(page, 'schedules');
   await pressButton(page, 'Edit the schedule of Tirzepatide');
+  await pressButton(page, 'Add another time');
   await captureScreen(page, 'schedule-form');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Remove time 2');
+  await pressButton(page, 'Save schedule');
   await pressButton(page, 'Show all 30 days');
   await captureScreen(page, 'scheduled-doses');
   await pressButton(page, /^Tirzepatide.*Due$/);
@@ -76,6 +78,7 @@ test('schedules', async ({ page }) => {
 test('denied notifications', async ({ page }) => {
   await openPreview(page, { demo: 120, denied: 1 });
   await pressButton(page, 'Settings');
+  await page.getByText('Allow exact timing').scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-denied');
   await pressButton(page, 'Back');
   await openModule(page, 'Schedules');

@@ -4,6 +4,7 @@ import { getAdjustedQuantity, type StockAdjustment } from '../domain/doses/stock
 import type { Timestamp } from '../domain/time/timestamp';
 import type { Database } from './database';
 import { prepareOnce } from './prepareOnce';
+import { recordProductRename } from './productAliasesRepository';
 import { findRecord } from './records';
 import { deleteProductSchedules } from './schedulesRepository';
 import { injections, products, type Product } from './schema/doses';
@@ -69,6 +70,7 @@ export function updateProduct(
   const { quantityOnHand } = details.quantityOnHand === original.quantityOnHand ? current : details;
   const previousPeak = current.unit === details.unit ? current.restockedQuantity : 0;
   const restockedQuantity = Math.max(previousPeak, quantityOnHand);
+  recordProductRename(database, original.id, details.name);
   setProductColumns(database, original.id, { ...details, quantityOnHand, restockedQuantity });
 }
 

@@ -3,6 +3,7 @@ import type { StockForecast } from '../schedules/stockForecast';
 import type { LocalDate } from '../time/localDate';
 import { formatDose } from './formatDose';
 import { FORM_NAMES, type Packaging, type ProductDetails } from './product';
+import { splitHalfLife } from './productForm';
 import { scaleQuantity } from './quantities';
 import { getUseByDate, type StockAlert } from './stockStatus';
 
@@ -28,6 +29,12 @@ export function describePackaging(formatter: Formatter, product: Packaging): str
   if (strength === null) return label;
   const amount = `${formatDose(formatter, { dose: strength, unit })} each`;
   return `${label} · ${formatConcentration(formatter, product) ?? amount}`;
+}
+
+/** `5 days`, `36 hours`. */
+export function formatHalfLife(formatter: Formatter, hours: number): string {
+  const { value, unit } = splitHalfLife(hours);
+  return formatter.formatCount(value, unit === 'days' ? 'day' : 'hour');
 }
 
 /** `Expired on 31 Dec 2026`, `Use by 2 Feb 2027`, or null without a date. */
@@ -68,6 +75,17 @@ export function describeOutlook(
   if (alerts.includes('expired')) return useByText;
   if (alerts.includes('expiring')) return [useByText, forecastText].filter(Boolean).join('\n');
   return forecastText ?? useByText;
+}
+
+/** Warns of a dose on `doseDate` that is past the use-by date. Null for any other dose. */
+export function describeExpiredUse(
+  formatter: Formatter,
+  product: ProductDetails,
+  doseDate: LocalDate,
+): string | null {
+  const useByDate = getUseByDate(product);
+  if (useByDate === null || doseDate <= useByDate) return null;
+  return `This product expired on ${formatter.formatDate(useByDate, 'medium')}.`;
 }
 
 export function describeStockChange(before: string, after: string): string {

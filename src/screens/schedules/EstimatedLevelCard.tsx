@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chart } from '../../components/charts/Chart';
-import { Chip } from '../../components/Chip';
+import { Select } from '../../components/forms/Select';
 import { ModuleCard } from '../../components/ModuleCard';
 import { Row, Stack } from '../../components/Stack';
 import { ValueText } from '../../components/ValueText';
@@ -11,6 +11,7 @@ import {
   listProductsWithHalfLife,
   type ProductWithHalfLife,
 } from '../../database/estimatedLevelRepository';
+import { formatHalfLife } from '../../domain/doses/describeProduct';
 import { createLevelChart, formatLevel } from '../../domain/schedules/levelChart';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournalQuery } from '../../hooks/useJournalQuery';
@@ -40,11 +41,6 @@ function ProductLevel({ product }: { product: ProductWithHalfLife }): ReactEleme
     () => createLevelChart(level, product.unit, formatter),
     [level, product.unit, formatter],
   );
-  const { halfLifeHours } = product;
-  const halfLife =
-    halfLifeHours % 24 === 0
-      ? formatter.formatCount(halfLifeHours / 24, 'day')
-      : formatter.formatCount(halfLifeHours, 'hour');
   return (
     <>
       <Stack gap="none">
@@ -53,7 +49,7 @@ function ProductLevel({ product }: { product: ProductWithHalfLife }): ReactEleme
           suffix={`${product.unit} now`}
         />
         <AppText variant="caption" color="secondary">
-          {product.name} · half-life {halfLife}
+          {product.name} · half-life {formatHalfLife(formatter, product.halfLifeHours)}
         </AppText>
       </Stack>
       <Chart description={chart} height={170} />
@@ -79,16 +75,12 @@ export function EstimatedLevelCard(): ReactElement | null {
   return (
     <ModuleCard label="Estimated level" icon="pulse">
       {products.length > 1 && (
-        <Row isWrapping role="radiogroup" aria-label="Product">
-          {products.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={id === product.id}
-              onPress={() => setSelectedId(id)}
-            />
-          ))}
-        </Row>
+        <Select
+          label="Product"
+          options={products.map(({ id, name }) => ({ value: id, label: name }))}
+          value={product.id}
+          onChange={setSelectedId}
+        />
       )}
       <ProductLevel key={product.id} product={product} />
     </ModuleCard>

@@ -10,9 +10,15 @@ import { Silhouette } from './Silhouette';
 
 const DOT_SIZE = 14;
 
+interface ThumbnailMarker {
+  siteCode: SiteCode;
+  /** Null draws a hollow marker. */
+  tone: Tone | null;
+}
+
 interface BodyThumbnailProps {
   /** The figure shows the side of the first marker, and omits markers on the other side. */
-  markers: { siteCode: SiteCode; tone: Tone }[];
+  markers: ThumbnailMarker[];
   height: number;
 }
 
@@ -33,7 +39,11 @@ export function BodyThumbnail({ markers, height }: BodyThumbnailProps): ReactEle
           return (
             <View
               key={index}
-              style={[styles.dot, { left: x, top: y, backgroundColor: colors[tone] }]}
+              style={[
+                styles.dot,
+                { left: x, top: y },
+                tone ? { backgroundColor: colors[tone] } : styles.hollow,
+              ]}
             />
           );
         })}
@@ -51,4 +61,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  hollow: { borderWidth: 1, borderColor: colors.muted, backgroundColor: colors.card },
 }));

@@ -7,7 +7,8 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { Select } from '../../../components/forms/Select';
 import { TextField } from '../../../components/forms/TextField';
 import { TimestampField } from '../../../components/forms/TimestampField';
-import { describePackaging } from '../../../domain/doses/describeProduct';
+import { Notice } from '../../../components/Notice';
+import { describeExpiredUse, describePackaging } from '../../../domain/doses/describeProduct';
 import { listOfferedUnits } from '../../../domain/doses/doseForm';
 import { needsSite } from '../../../domain/doses/product';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -24,7 +25,11 @@ export function DoseForm(source: DoseFormSource): ReactElement {
   const formatter = useFormatter();
   const { form, injectionId, product, changeProduct, saveDose } = useDoseForm(source);
   const { control } = form;
-  const [doseText, unit] = useWatch({ control, name: ['dose', 'unit'] });
+  const [doseText, unit, { localDate }] = useWatch({
+    control,
+    name: ['dose', 'unit', 'timestamp'],
+  });
+  const expiryWarning = injection ? null : describeExpiredUse(formatter, product, localDate);
   const savedProduct = products.find(({ id }) => id === injection?.productId);
   const productOptions = products.map((option) => ({
     value: option.id,
@@ -50,6 +55,7 @@ export function DoseForm(source: DoseFormSource): ReactElement {
             onChange={changeProduct}
           />
         </Field>
+        {expiryWarning !== null && <Notice tone="warning" message={expiryWarning} />}
         <TextField control={control} name="dose" label="Dose" unit={unit} isNumeric />
         <ChoiceField
           control={control}

@@ -29,6 +29,12 @@ async function typeDose(doseText, unit) {
   await pressControl(unit);
 }
 
+test('an expired product gets a warning', async () => {
+  await renderWithProduct({ expiresOn: '2027-01-10' });
+  await startEntry('Dose');
+  expect(screen.getByText('This product expired on 10 Jan 2027.')).toBeOnTheScreen();
+});
+
 describe('prefill', () => {
   test('a first dose is blank', async () => {
     await renderWithProduct();

@@ -2,19 +2,14 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { ListCard } from '../../../components/lists/ListCard';
 import { Row } from '../../../components/Stack';
+import { formatHalfLife } from '../../../domain/doses/describeProduct';
 import { formatDose, formatStock } from '../../../domain/doses/formatDose';
 import { FORM_NAMES, type ProductDetails } from '../../../domain/doses/product';
-import { splitHalfLife } from '../../../domain/doses/productForm';
 import { getUseByDate } from '../../../domain/doses/stockStatus';
 import type { Formatter } from '../../../domain/format/formatter';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/layout';
-
-function formatHalfLife(formatter: Formatter, hours: number): string {
-  const { value, unit } = splitHalfLife(hours);
-  return formatter.formatCount(value, unit === 'days' ? 'day' : 'hour');
-}
 
 /** Returns a label and a value for each fact. A fact that the user left out has a null value. */
 function listFacts(formatter: Formatter, product: ProductDetails): [string, string | null][] {

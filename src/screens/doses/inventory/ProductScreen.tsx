@@ -2,8 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
-import { ListCard } from '../../../components/lists/ListCard';
-import { ListRow } from '../../../components/lists/ListRow';
 import { Screen } from '../../../components/screen/Screen';
 import { Row } from '../../../components/Stack';
 import { getInventoryItem } from '../../../database/inventoryRepository';
@@ -13,6 +11,7 @@ import { useToday } from '../../../hooks/useTime';
 import type { RouteProps } from '../../../navigation/routes';
 import { ADJUSTMENT_TEXTS } from './adjustmentTexts';
 import { ProductFacts } from './ProductFacts';
+import { ProductSchedules } from './ProductSchedules';
 import { StockSummary } from './StockSummary';
 
 export function ProductScreen({ navigation, route }: RouteProps<'Product'>): ReactElement {
@@ -58,23 +57,8 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>): Rea
           ))}
         </Row>
       </Card>
+      <ProductSchedules productId={productId} />
       <ProductFacts product={item.product} />
-      <ListCard>
-        {item.forecast ? (
-          <ListRow
-            icon="calendar"
-            title="Schedules"
-            onPress={() => navigation.navigate('Schedules')}
-          />
-        ) : (
-          <ListRow
-            icon="calendar"
-            title="Add a schedule"
-            subtitle="Get reminders and see how long your stock lasts"
-            onPress={() => navigation.navigate('ScheduleForm', { productId })}
-          />
-        )}
-      </ListCard>
     </Screen>
   );
 }

@@ -29,6 +29,12 @@ async function openProductAction(label, overrides, seedMore) {
   return app;
 }
 
+test('a product shows its paused schedule', async () => {
+  await renderInventory({}, (database) => seedSchedule(database, { isPaused: true }));
+  await pressControl(/^BPC-157, /);
+  expect(screen.getByText('2.5 mg · paused')).toBeOnTheScreen();
+});
+
 describe('the list', () => {
   test('a scheduled product shows its doses left and its last covered date', async () => {
     await renderInventory({ quantityOnHand: 10 }, (database) =>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -15,6 +16,8 @@ import { createStylesHook, useTheme } from '../../../theme/useTheme';
 import { STATUS_STYLES } from '../statusStyles';
 
 const STRIP_HEIGHT = 34;
+/** From the top of a day's column to its bottom. */
+const STRIP_STATUSES = ['overdue', 'skipped', 'taken'] as const;
 
 function LegendItem({ status, count }: { status: OccurrenceStatus; count: number }): ReactElement {
   const styles = useStyles();
@@ -29,35 +32,45 @@ function LegendItem({ status, count }: { status: OccurrenceStatus; count: number
   );
 }
 
-/** One column a day, split among that day's occurrences. The legend gives the same in words. */
+/** One column a day, split by the statuses of its occurrences. The legend gives the same in words. */
 function DayStrip({ occurrences }: { occurrences: Occurrence[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const dates = listDates(getTrailingRange(useToday(), RECENT_DAY_COUNT));
   return (
     <View style={styles.strip} aria-hidden>
-      {dates.map((date) => (
-        <View key={date} style={styles.day}>
-          {occurrences
-            .filter(({ localDate, status }) => localDate === date && status !== 'due')
-            .map(({ scheduleId, status }) => (
+      {dates.map((date) => {
+        const dayOccurrences = occurrences.filter(({ localDate }) => localDate === date);
+        return (
+          <View key={date} style={styles.day}>
+            {STRIP_STATUSES.map((status) => (
               <View
-                key={scheduleId}
-                style={{ flex: 1, backgroundColor: colors[STATUS_STYLES[status].tone] }}
+                key={status}
+                style={{
+                  flexGrow: dayOccurrences.filter((occurrence) => occurrence.status === status)
+                    .length,
+                  backgroundColor: colors[STATUS_STYLES[status].tone],
+                }}
               />
             ))}
-        </View>
-      ))}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 export function AdherenceCard({ occurrences }: { occurrences: Occurrence[] }): ReactElement {
+  const { navigate } = useNavigation();
   const { formatNumber, formatCount } = useFormatter();
   const { ratio, takenCount, skippedCount, missedCount, totalCount } =
     computeAdherence(occurrences);
   return (
-    <ModuleCard label="Adherence · 30 days" icon="checkmark-circle">
+    <ModuleCard
+      label="Adherence · 30 days"
+      icon="checkmark-circle"
+      onPress={() => navigate('RecentOccurrences')}
+    >
       {ratio === null ? (
         <AppText color="secondary">This fills in after your first scheduled dose.</AppText>
       ) : (
@@ -80,6 +93,6 @@ export function AdherenceCard({ occurrences }: { occurrences: Occurrence[] }): R
 
 const useStyles = createStylesHook(({ colors }) => ({
   strip: { height: STRIP_HEIGHT, flexDirection: 'row', gap: 3 },
-  day: { flex: 1, gap: 1, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.track },
+  day: { flex: 1, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.track },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 }));

@@ -42,10 +42,10 @@ export function SchedulesScreen({ navigation }: RouteProps<'Schedules'>): ReactE
           action={{ label: 'Add first schedule', icon: 'add', onPress: addSchedule }}
         />
       )}
+      {occurrences.length > 0 && <AdherenceCard occurrences={occurrences} />}
       {summaries.map((summary) => (
         <ScheduleCard key={summary.schedule.scheduleId} {...summary} />
       ))}
-      {occurrences.length > 0 && <AdherenceCard occurrences={occurrences} />}
       {occurrences.length > 0 && (
         <ListCard label="Recent">
           {occurrences.slice(0, RECENT_ROW_COUNT).map((occurrence) => (

@@ -10,10 +10,12 @@ import { ValueText } from '../../../components/ValueText';
 import { getNextDoses } from '../../../database/nextDoseRepository';
 import { formatDose, formatDoseParts } from '../../../domain/doses/formatDose';
 import { needsSite } from '../../../domain/doses/product';
+import { assignSites, listRotationOrder } from '../../../domain/doses/rotation';
 import { describeOccurrenceTime } from '../../../domain/schedules/describeOccurrence';
 import type { Occurrence } from '../../../domain/schedules/occurrences';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useJournalQuery } from '../../../hooks/useJournalQuery';
+import { useSetting } from '../../../hooks/useSettings';
 import { useCurrentMinute, useToday } from '../../../hooks/useTime';
 import { useOpenDoseForm } from '../useOpenDoseForm';
 import { DoseSummary } from './DoseSummary';
@@ -42,11 +44,13 @@ export function NextDoseCard(): ReactElement {
   const nextDoses = useJournalQuery(getNextDoses, useCurrentMinute());
   const { logOccurrence, skipOccurrence } = useDoseActions();
   const openDoseForm = useOpenDoseForm();
+  const disabledSites = useSetting('disabledSites');
   const { products, due, closed, next: occurrence, siteUses } = nextDoses;
   if (products.length === 0) return <FirstProductCard />;
   if (occurrence === null) return <UnscheduledCard {...nextDoses} />;
 
-  const { product, status } = occurrence;
+  const { product } = occurrence;
+  const [dueDose, ...otherDueDoses] = assignSites(due, listRotationOrder(siteUses, disabledSites));
   const nameAndDose = (
     <>
       <AppText variant="heading" numberOfLines={2}>
@@ -63,7 +67,7 @@ export function NextDoseCard(): ReactElement {
       onPress={() => navigation.navigate('Schedules')}
     >
       <DoseSummary siteUses={siteUses} showsSites={needsSite(product)}>
-        {status === 'upcoming' ? (
+        {dueDose === undefined ? (
           nameAndDose
         ) : (
           <Touchable
@@ -74,8 +78,8 @@ export function NextDoseCard(): ReactElement {
           </Touchable>
         )}
       </DoseSummary>
-      {status === 'upcoming' ? (
-        <Row justify="space-between">
+      {dueDose === undefined ? (
+        <Row justify="space-between" isWrapping>
           <AppText color="secondary">
             {closed.length > 0 ? 'All done for today' : 'Nothing is due today'}
           </AppText>
@@ -93,7 +97,7 @@ export function NextDoseCard(): ReactElement {
             icon="checkmark"
             variant="primary"
             isFlexible
-            onPress={() => logOccurrence(occurrence)}
+            onPress={() => logOccurrence(dueDose)}
           />
           <Button
             label="Skip"
@@ -102,7 +106,7 @@ export function NextDoseCard(): ReactElement {
           />
         </Row>
       )}
-      <TodayRows due={due.slice(1)} closed={closed} siteUses={siteUses} />
+      <TodayRows due={otherDueDoses} closed={closed} />
     </ModuleCard>
   );
 }

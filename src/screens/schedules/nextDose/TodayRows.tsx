@@ -1,46 +1,52 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/lists/DividedList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Row, Stack } from '../../../components/Stack';
-import type { NextDoses } from '../../../database/nextDoseRepository';
 import type { ProductOccurrence } from '../../../database/scheduleOverviewRepository';
 import { formatDose } from '../../../domain/doses/formatDose';
-import { needsSite } from '../../../domain/doses/product';
-import { suggestSite } from '../../../domain/doses/rotation';
 import { SITES } from '../../../domain/doses/sites';
 import { describeOccurrenceTime } from '../../../domain/schedules/describeOccurrence';
 import { toOccurrenceId } from '../../../domain/schedules/occurrences';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useSetting } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useTime';
 import { SPACING } from '../../../theme/layout';
 import { createStylesHook } from '../../../theme/useTheme';
 import { OccurrenceRow } from '../list/OccurrenceRow';
 import { useOpenDoseForm } from '../useOpenDoseForm';
-import { useDoseActions } from './useDoseActions';
+import { useDoseActions, type DueDose } from './useDoseActions';
 
-type TodayRowsProps = Pick<NextDoses, 'due' | 'closed' | 'siteUses'>;
+const COLLAPSED_ROW_COUNT = 4;
+
+interface TodayRowsProps {
+  due: DueDose[];
+  closed: ProductOccurrence[];
+}
 
 /** The day's other doses. They have their own double-tap guard, apart from the main button's. */
-export function TodayRows({ due, closed, siteUses }: TodayRowsProps): ReactElement | null {
+export function TodayRows({ due, closed }: TodayRowsProps): ReactElement | null {
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
   const { logOccurrence, skipOccurrence } = useDoseActions();
   const openDoseForm = useOpenDoseForm();
-  const nextSite = suggestSite(siteUses, useSetting('disabledSites'));
-  if (due.length + closed.length === 0) return null;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rowCount = due.length + closed.length;
+  if (rowCount === 0) return null;
 
-  function describeDetails(occurrence: ProductOccurrence): string {
+  const shownCount = isExpanded ? rowCount : COLLAPSED_ROW_COUNT;
+  const shownDue = due.slice(0, shownCount);
+  const shownClosed = closed.slice(0, shownCount - shownDue.length);
+
+  function describeDetails(occurrence: DueDose): string {
     const time = describeOccurrenceTime(occurrence, today, formatter);
-    return nextSite && needsSite(occurrence.product) ? `${time}\n${SITES[nextSite].label}` : time;
+    return occurrence.siteCode ? `${time}\n${SITES[occurrence.siteCode].label}` : time;
   }
 
   return (
     <Stack style={styles.rows}>
       <DividedList>
-        {due.map((occurrence) => (
+        {shownDue.map((occurrence) => (
           <Row key={toOccurrenceId(occurrence)} gap="xs">
             <Stack isFlexible>
               <ListRow
@@ -67,9 +73,17 @@ export function TodayRows({ due, closed, siteUses }: TodayRowsProps): ReactEleme
             />
           </Row>
         ))}
-        {closed.map((occurrence) => (
+        {shownClosed.map((occurrence) => (
           <OccurrenceRow key={toOccurrenceId(occurrence)} occurrence={occurrence} showsDate />
         ))}
+        {rowCount > COLLAPSED_ROW_COUNT && (
+          <Button
+            label={isExpanded ? 'Show fewer' : `Show ${rowCount - COLLAPSED_ROW_COUNT} more`}
+            variant="plain"
+            isCompact
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </DividedList>
     </Stack>
   );

@@ -13,7 +13,7 @@ import { TodayRows } from './TodayRows';
 
 const SAMPLE_MARKERS = (['abd_ul', 'thigh_l', 'thigh_r'] as const).map((siteCode) => ({
   siteCode,
-  tone: 'muted' as const,
+  tone: null,
 }));
 
 export function FirstProductCard(): ReactElement {
@@ -69,7 +69,7 @@ export function UnscheduledCard({
         />
         <Button label="Log a dose" isCompact onPress={() => navigation.navigate('DoseForm', {})} />
       </Row>
-      <TodayRows due={[]} closed={closed} siteUses={siteUses} />
+      <TodayRows due={[]} closed={closed} />
     </ModuleCard>
   );
 }

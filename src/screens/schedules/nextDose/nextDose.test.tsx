@@ -77,6 +77,25 @@ test('two products due together are both deducted, at different sites', async ()
   expect(new Set(listDoses(database).map(({ siteCode }) => siteCode)).size).toBe(2);
 });
 
+test('a second due dose is logged at the site that its row shows', async () => {
+  const { database } = await renderSchedule({ seed: seedSecondProduct });
+  expect(screen.getByText(/08:00.Upper right abdomen$/s)).toBeOnTheScreen();
+  await pressControl('Log Tirzepatide');
+  expect(listDoses(database)).toMatchObject([{ siteCode: 'abd_ur' }]);
+});
+
+test('a long list of due doses is collapsed until the user asks for more', async () => {
+  await renderSchedule({
+    seed(database) {
+      for (const hour of [10, 11, 12, 13, 14, 15]) {
+        seedSchedule(database, { scheduleId: `at-${hour}`, time: `${hour}:00` });
+      }
+    },
+  });
+  await pressControl('Show 2 more');
+  expect(screen.getAllByRole('button', { name: 'Log BPC-157' })).toHaveLength(6);
+});
+
 test('Skip moves on to the next dose and logs nothing', async () => {
   const { database } = await renderSchedule();
   await pressControl('Skip');

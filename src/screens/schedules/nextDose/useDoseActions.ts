@@ -1,24 +1,22 @@
-import {
-  deleteInjection,
-  getLastSiteUses,
-  saveInjection,
-} from '../../../database/injectionsRepository';
+import { deleteInjection, saveInjection } from '../../../database/injectionsRepository';
 import type { ProductOccurrence } from '../../../database/scheduleOverviewRepository';
 import { convertDose } from '../../../domain/doses/convertDose';
 import { needsSite } from '../../../domain/doses/product';
-import { suggestSite } from '../../../domain/doses/rotation';
+import type { SiteCode } from '../../../domain/doses/sites';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuickSave } from '../../../hooks/useQuickSave';
 import { useServices } from '../../../hooks/useServices';
-import { useSetting } from '../../../hooks/useSettings';
 import { useTimestampReader } from '../../../hooks/useTime';
 import { describeSavedDose } from '../../doses/describeSavedDose';
 import { skipDose } from '../skipDose';
 import { useOpenDoseForm } from '../useOpenDoseForm';
 
+/** An occurrence with the site that the card shows for it. */
+export type DueDose = ProductOccurrence & { siteCode: SiteCode | null };
+
 interface DoseActions {
-  /** Logs the dose now at the suggested site. Opens the form if the user has something to decide. */
-  logOccurrence(occurrence: ProductOccurrence): void;
+  /** Logs the dose now. Opens the form if the user has something to decide. */
+  logOccurrence(occurrence: DueDose): void;
   skipOccurrence(occurrence: ProductOccurrence): void;
 }
 
@@ -29,11 +27,10 @@ export function useDoseActions(): DoseActions {
   const quickSave = useQuickSave();
   const readTimestamp = useTimestampReader();
   const openDoseForm = useOpenDoseForm();
-  const disabledSites = useSetting('disabledSites');
 
-  function logOccurrence(occurrence: ProductOccurrence): void {
-    const { product, productId, scheduleId, scheduledFor, dose, unit } = occurrence;
-    const isSiteMissing = needsSite(product) && suggestSite({}, disabledSites) === null;
+  function logOccurrence(occurrence: DueDose): void {
+    const { product, productId, scheduleId, scheduledFor, dose, unit, siteCode } = occurrence;
+    const isSiteMissing = needsSite(product) && siteCode === null;
     if (isSiteMissing || convertDose(occurrence, product) === null) {
       openDoseForm(occurrence);
       return;
@@ -48,7 +45,7 @@ export function useDoseActions(): DoseActions {
         scheduledFor,
         dose,
         unit,
-        siteCode: needsSite(product) ? suggestSite(getLastSiteUses(database), disabledSites) : null,
+        siteCode,
         notes: '',
       });
       return {
