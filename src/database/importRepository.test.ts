@@ -11,7 +11,7 @@ import { validateEntries } from '../domain/import/validateEntries';
 import { createTimestamp } from '../domain/time/timestamp';
 import { exportModule } from './exportRepository';
 import { importFile, previewImport } from './importRepository';
-import { listActiveProducts, setProductColumns } from './productsRepository';
+import { listActiveProducts, setProductColumns, updateProduct } from './productsRepository';
 import { injections } from './schema/doses';
 import { meals, waterLogs } from './schema/food';
 import { bodyMetrics } from './schema/progress';
@@ -126,6 +126,8 @@ describe('duplicates', () => {
   test.each([
     ['09:20,BPC-157,2.5,mg', 0],
     [',BPC-157,2.5,mg', 0],
+    ['09:00,BPC-157,2500,mcg', 0],
+    ['09:00,BPC-157,2.5,mcg', 1],
     ['21:00,BPC-157,2.5,mg', 1],
     ['09:00,BPC-157,5,mg', 1],
     ['09:00,TB-500,2.5,mg', 1],
@@ -133,6 +135,12 @@ describe('duplicates', () => {
     seedProduct(journal.database);
     seedInjection(journal.database);
     expect(importText(`${DOSE_HEADER}2027-01-10,${row}`).newRecordCount).toBe(expectedCount);
+  });
+
+  test('a dose in mg is a duplicate of the same amount logged in syringe units', () => {
+    seedProduct(journal.database, { strength: 5, volumeMl: 2 });
+    seedInjection(journal.database, { dose: 10, unit: 'units' });
+    expect(importText(`${DOSE_HEADER}2027-01-10,09:00,BPC-157,0.25,mg`).newRecordCount).toBe(0);
   });
 
   test('the dose of a deleted product does not bring the product back', () => {
@@ -146,6 +154,36 @@ describe('duplicates', () => {
     importText('Date,Shot,Calories\n2026-05-01,,900');
     importText('Date,Shot,Calories\n2026-05-01,,1700');
     expect(listRows(meals)).toMatchObject([{ kcal: 900, source: 'import' }]);
+  });
+});
+
+describe('after a product is renamed', () => {
+  const firstText = `${DOSE_HEADER}2026-05-01,08:00,Zepbound,5,mg`;
+  const laterText = `${DOSE_HEADER}2026-05-08,08:00,Zepbound,5,mg`;
+
+  let product;
+  beforeEach(() => {
+    importText(firstText);
+    [product] = listActiveProducts(journal.database);
+    updateProduct(journal.database, product, { ...product, name: 'Tirzepatide' });
+  });
+
+  test('the same file adds nothing', () => {
+    expect(importText(firstText)).toMatchObject({ newRecordCount: 0, newProducts: [] });
+  });
+
+  test('a new dose under the former name joins it', () => {
+    importText(laterText);
+    expect(listRows(injections)).toMatchObject([
+      { productId: product.id },
+      { productId: product.id },
+    ]);
+  });
+
+  test('a product that now has the former name gets the new dose', () => {
+    const { id } = seedProduct(journal.database, { name: 'Zepbound' });
+    importText(laterText);
+    expect(listRows(injections)).toMatchObject([{ productId: product.id }, { productId: id }]);
   });
 });
 

@@ -36,11 +36,10 @@ function listDatesWithRecords(
 
 function listSavedProducts(database: Database): SavedProduct[] {
   const aliases = listProductAliases(database);
-  return listAllProducts(database).map(({ id, name, deletedAt }) => ({
-    id,
-    name,
-    aliases: aliases.filter(({ productId }) => productId === id).map((alias) => alias.name),
-    isDeleted: deletedAt !== null,
+  return listAllProducts(database).map((product) => ({
+    ...product,
+    aliases: aliases.filter(({ productId }) => productId === product.id).map(({ name }) => name),
+    isDeleted: product.deletedAt !== null,
   }));
 }
 
@@ -53,6 +52,7 @@ function readSavedRecords(database: Database, range: DateRange): SavedRecords {
         localTime: injections.localTime,
         dose: injections.dose,
         unit: injections.unit,
+        convertedDose: injections.convertedDose,
         productId: injections.productId,
       })
       .from(injections)

@@ -1,3 +1,4 @@
+import { convertDose } from '../doses/convertDose';
 import { PRODUCT_UNITS } from '../doses/doseUnits';
 import type { TypedDose } from '../doses/injection';
 import type { ProductDetails } from '../doses/product';
@@ -6,10 +7,12 @@ import { hasName, indexActiveProductIds, toNameKey, type SavedProduct } from './
 import { removeDuplicates, type WallClock } from './removeDuplicates';
 import type { ImportKind, ImportValues, ValidatedFile } from './validateEntries';
 
+type SavedDose = WallClock & TypedDose & { productId: string; convertedDose: number | null };
+
 /** The journal's products, and its records in the file's date range. */
 export interface SavedRecords {
   products: SavedProduct[];
-  injections: (WallClock & TypedDose & { productId: string })[];
+  injections: SavedDose[];
   weights: (WallClock & { value: number })[];
   sideEffects: (WallClock & { symptom: string })[];
   mealDates: LocalDate[];
@@ -84,17 +87,23 @@ function listNewProducts(
   return newProducts;
 }
 
+/** Another app can log in mg what the user logged here in mcg or syringe units. */
+function isSameAmount(typedDose: TypedDose, saved: SavedDose, product: SavedProduct): boolean {
+  if (typedDose.unit === saved.unit) return typedDose.dose === saved.dose;
+  return saved.convertedDose !== null && convertDose(typedDose, product) === saved.convertedDose;
+}
+
 export function planImport(file: ValidatedFile, saved: SavedRecords): ImportPlan {
   const productsById = new Map(saved.products.map((product) => [product.id, product]));
   const newRecords = {
-    injections: removeDuplicates(
-      file.injections,
-      saved.injections,
-      (values, record) =>
-        values.dose === record.dose &&
-        values.unit === record.unit &&
-        hasName(productsById.get(record.productId), values.productName),
-    ),
+    injections: removeDuplicates(file.injections, saved.injections, (values, record) => {
+      const product = productsById.get(record.productId);
+      return (
+        product !== undefined &&
+        hasName(product, values.productName) &&
+        isSameAmount(values, record, product)
+      );
+    }),
     weights: removeDuplicates(
       file.weights,
       saved.weights,

@@ -1,4 +1,6 @@
-export interface SavedProduct {
+import type { Packaging } from '../doses/product';
+
+export interface SavedProduct extends Packaging {
   id: string;
   name: string;
   /** The names that the product had before it was renamed. */
@@ -12,9 +14,8 @@ export function toNameKey(name: string): string {
 }
 
 /** True if `name` is the current name of `product` or one of its aliases. */
-export function hasName(product: SavedProduct | undefined, name: string): boolean {
-  const names = product ? [product.name, ...product.aliases] : [];
-  return names.map(toNameKey).includes(toNameKey(name));
+export function hasName(product: SavedProduct, name: string): boolean {
+  return [product.name, ...product.aliases].map(toNameKey).includes(toNameKey(name));
 }
 
 /**
