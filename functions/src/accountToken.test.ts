@@ -2,15 +2,15 @@ import fc from 'fast-check';
 import { z } from 'zod';
 import { deriveAccountToken } from './accountToken';
 
-test('derives a valid UUID from any uid', () => {
+test('derives a valid UUID from any e-mail', () => {
   fc.assert(
-    fc.property(fc.string(), (uid) => z.uuid().safeParse(deriveAccountToken(uid)).success),
+    fc.property(fc.string(), (email) => z.uuid().safeParse(deriveAccountToken(email)).success),
     { seed: 1 },
   );
 });
 
-test('distinguishes uids that differ only in case', () => {
-  expect(deriveAccountToken('alice')).not.toBe(deriveAccountToken('Alice'));
+test('ignores the case of the e-mail, as Auth does', () => {
+  expect(deriveAccountToken('alice@example.com')).toBe(deriveAccountToken('Alice@Example.com'));
 });
 
 test('keeps the derivation that existing subscriptions are bound to', () => {

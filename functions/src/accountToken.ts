@@ -3,10 +3,11 @@ import { APPLICATION_ID } from './contract';
 
 /**
  * Derives the identifier that the stores attach to a purchase. Apple requires a UUID, so this is a
- * version 8 UUID over SHA-256. Changing the derivation unbinds every existing subscription.
+ * version 8 UUID over SHA-256. It depends on `email` and not on the uid, so that a subscription
+ * outlives a deleted account. Changing the derivation unbinds every existing subscription.
  */
-export function deriveAccountToken(uid: string): string {
-  const hex = createHash('sha256').update(`${APPLICATION_ID}:${uid}`).digest('hex');
+export function deriveAccountToken(email: string): string {
+  const hex = createHash('sha256').update(`${APPLICATION_ID}:${email.toLowerCase()}`).digest('hex');
   return [
     hex.slice(0, 8),
     hex.slice(8, 12),

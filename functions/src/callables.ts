@@ -1,10 +1,12 @@
 import type { Auth } from 'firebase-admin/auth';
 import {
+  HttpsError,
   onCall,
   type CallableFunction,
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { askAssistant } from './askAssistant';
 import { createClaimStore, parseClaim } from './claims';
@@ -55,6 +57,12 @@ function authorizeCaller({ auth }: CallableRequest<unknown>, requiresPremium: bo
   return auth.uid;
 }
 
+/** Firebase logs no HttpsError, and the operator needs to see an outage or a rejected key. */
+function logUpstreamFailure(error: unknown): never {
+  if (error instanceof HttpsError && error.code === 'unavailable') logger.warn(error.message);
+  throw error;
+}
+
 function createCallable<Input>(
   { requiresPremium, callsPerMinute, secrets = [] }: Policy,
   inputSchema: z.ZodType<Input>,
@@ -68,7 +76,7 @@ function createCallable<Input>(
     }
     const input = inputSchema.safeParse(request.data);
     if (!input.success) throw createCallableError('invalid-request', z.prettifyError(input.error));
-    return handleInput(input.data, uid);
+    return handleInput(input.data, uid).catch(logUpstreamFailure);
   });
 }
 

@@ -3,7 +3,7 @@ import { ENTITLEMENT_CLAIM, entitlementClaimSchema, type EntitlementClaim } from
 import { createCallableError } from './errors';
 
 export interface ClaimStore {
-  readClaim(uid: string): Promise<EntitlementClaim | null>;
+  readAccount(uid: string): Promise<{ email: string; claim: EntitlementClaim | null }>;
   writeClaim(uid: string, claim: EntitlementClaim): Promise<void>;
 }
 
@@ -26,7 +26,11 @@ export function createClaimStore(auth: Auth): ClaimStore {
   }
 
   return {
-    readClaim: async (uid) => parseClaim((await getUser(uid)).customClaims),
+    async readAccount(uid) {
+      const { email, customClaims } = await getUser(uid);
+      if (!email) throw createCallableError('not-signed-in', 'The account has no e-mail.');
+      return { email, claim: parseClaim(customClaims) };
+    },
     writeClaim: (uid, claim) => auth.setCustomUserClaims(uid, { [ENTITLEMENT_CLAIM]: claim }),
   };
 }

@@ -8,7 +8,7 @@ const APPLE_PURCHASE: Purchase = { store: 'app-store', reference: '100' };
 const PLAY_PURCHASE: Purchase = { store: 'play-store', reference: 'token' };
 const ACTIVE: StoreSubscription = {
   productId: PRODUCT_IDS.monthly,
-  accountToken: deriveAccountToken('alice'),
+  accountToken: deriveAccountToken('alice@example.com'),
   status: 'active',
   periodEnd: 2_000,
 };
@@ -31,7 +31,10 @@ function createContext(
     uid: 'alice',
     now: NOW,
     stores: { 'app-store': verifier, 'play-store': verifier },
-    claims: { readClaim: async () => storedClaim, writeClaim: jest.fn() },
+    claims: {
+      readAccount: async () => ({ email: 'alice@example.com', claim: storedClaim }),
+      writeClaim: jest.fn(),
+    },
   };
 }
 
@@ -57,7 +60,7 @@ describe('with a submitted purchase', () => {
   });
 
   test('accepts the account token in upper case', async () => {
-    const accountToken = deriveAccountToken('alice').toUpperCase();
+    const accountToken = deriveAccountToken('alice@example.com').toUpperCase();
     const { entitlement } = await syncEntitlement(
       APPLE_PURCHASE,
       createContext({ 100: { ...ACTIVE, accountToken } }),
@@ -81,7 +84,11 @@ describe('with a submitted purchase', () => {
 
   test.each([
     ['another product', { productId: 'app.ampoule.journal.other' }, 'purchase-not-found'],
-    ['another account', { accountToken: deriveAccountToken('bob') }, 'purchase-other-account'],
+    [
+      'another account',
+      { accountToken: deriveAccountToken('bob@example.com') },
+      'purchase-other-account',
+    ],
     ['no account', { accountToken: null }, 'purchase-other-account'],
   ])('refuses a purchase for %s without side effects', async (_description, overrides, reason) => {
     const acknowledge = jest.fn();
@@ -111,7 +118,7 @@ describe('without a submitted purchase', () => {
     const context = createContext({});
     expect(await syncEntitlement(null, context)).toEqual({
       entitlement: { status: 'none', trialEndsAt: null, periodEnd: null, checkedAt: NOW },
-      accountToken: deriveAccountToken('alice'),
+      accountToken: deriveAccountToken('alice@example.com'),
     });
     expect(context.claims.writeClaim).not.toHaveBeenCalled();
   });
@@ -134,7 +141,7 @@ describe('without a submitted purchase', () => {
     ['is unknown to the store', {}],
     [
       'now belongs to another account',
-      { 100: { ...ACTIVE, accountToken: deriveAccountToken('bob') } },
+      { 100: { ...ACTIVE, accountToken: deriveAccountToken('bob@example.com') } },
     ],
   ])('expires a stored purchase that %s', async (_description, subscriptions) => {
     const context = createContext(subscriptions, STORED_CLAIM);

@@ -18,6 +18,12 @@ interface SyncContext {
   claims: ClaimStore;
 }
 
+interface VerificationContext {
+  accountToken: string;
+  now: number;
+  stores: StoreVerifiers;
+}
+
 function createEmptyClaim(status: 'none' | 'expired', now: number): EntitlementClaim {
   return { status, trialEndsAt: null, periodEnd: null, checkedAt: now, purchase: null };
 }
@@ -26,8 +32,8 @@ function isOwnProduct({ productId }: StoreSubscription): boolean {
   return Object.values<string>(PRODUCT_IDS).includes(productId);
 }
 
-function isOwnedBy({ accountToken }: StoreSubscription, uid: string): boolean {
-  return accountToken?.toLowerCase() === deriveAccountToken(uid);
+function isOwnedBy(subscription: StoreSubscription, accountToken: string): boolean {
+  return subscription.accountToken?.toLowerCase() === accountToken;
 }
 
 async function acceptSubscription(
@@ -45,13 +51,13 @@ async function acceptSubscription(
 
 async function verifySubmittedPurchase(
   purchase: Purchase,
-  { uid, now, stores }: SyncContext,
+  { accountToken, now, stores }: VerificationContext,
 ): Promise<EntitlementClaim> {
   const subscription = await stores[purchase.store].getSubscription(purchase.reference);
   if (!subscription || !isOwnProduct(subscription)) {
     throw createCallableError('purchase-not-found', 'purchase.reference matches no subscription.');
   }
-  if (!isOwnedBy(subscription, uid)) {
+  if (!isOwnedBy(subscription, accountToken)) {
     throw createCallableError('purchase-other-account', 'The purchase has another account token.');
   }
   return acceptSubscription(subscription, purchase, now);
@@ -60,19 +66,19 @@ async function verifySubmittedPurchase(
 /** A stored purchase expires when the store drops it or another account resubscribes with it. */
 async function verifyStoredPurchase(
   purchase: Purchase,
-  { uid, now, stores }: SyncContext,
+  { accountToken, now, stores }: VerificationContext,
 ): Promise<EntitlementClaim> {
   const subscription = await stores[purchase.store].getSubscription(purchase.reference);
-  return subscription && isOwnedBy(subscription, uid)
+  return subscription && isOwnedBy(subscription, accountToken)
     ? acceptSubscription(subscription, purchase, now)
     : createEmptyClaim('expired', now);
 }
 
 async function resolveClaim(
   submittedPurchase: Purchase | null,
-  context: SyncContext,
+  storedClaim: EntitlementClaim | null,
+  context: VerificationContext,
 ): Promise<EntitlementClaim> {
-  const storedClaim = await context.claims.readClaim(context.uid);
   const storedPurchase = storedClaim?.purchase;
 
   if (!submittedPurchase) {
@@ -90,15 +96,12 @@ async function resolveClaim(
 /** A refusal or a store failure leaves the stored claim unchanged. */
 export async function syncEntitlement(
   purchase: Purchase | null,
-  context: SyncContext,
+  { uid, now, stores, claims }: SyncContext,
 ): Promise<SyncEntitlementResponse> {
-  const claim = await resolveClaim(purchase, context);
+  const account = await claims.readAccount(uid);
+  const accountToken = deriveAccountToken(account.email);
+  const claim = await resolveClaim(purchase, account.claim, { accountToken, now, stores });
   // Without a purchase, a write could only overwrite the result of a concurrent checkout.
-  if (claim.purchase || claim.status === 'expired') {
-    await context.claims.writeClaim(context.uid, claim);
-  }
-  return {
-    entitlement: entitlementSchema.parse(claim),
-    accountToken: deriveAccountToken(context.uid),
-  };
+  if (claim.purchase || claim.status === 'expired') await claims.writeClaim(uid, claim);
+  return { entitlement: entitlementSchema.parse(claim), accountToken };
 }

@@ -48,9 +48,8 @@ export function createClient(): Client {
   };
 }
 
-export async function createAccount(): Promise<Account> {
+export async function createAccount(email = `${randomUUID()}@example.com`): Promise<Account> {
   const client = createClient();
-  const email = `${randomUUID()}@example.com`;
   const { user } = await createUserWithEmailAndPassword(client.auth, email, randomUUID());
   return { ...client, user };
 }

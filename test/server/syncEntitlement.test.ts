@@ -77,6 +77,14 @@ test("refuses another account's purchase", async () => {
   expect(await readClaim(stranger)).toBeUndefined();
 });
 
+test("restores a deleted account's purchase to a new account with the same e-mail", async () => {
+  const account = await createSubscriber('active');
+  const purchase = await createPurchase(account, 'active');
+  await deleteAccountAsAdmin(account);
+  const { entitlement } = await syncPurchase(await createAccount(account.user.email), purchase);
+  expect(entitlement.status).toBe('active');
+});
+
 test('fits a reference of the maximum length in the claim', async () => {
   const account = await createAccount();
   const { reference } = await createPurchase(account, 'trial');

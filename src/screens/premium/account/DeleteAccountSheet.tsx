@@ -27,7 +27,7 @@ function DeleteAccountForm(): ReactElement {
       <AppText color="secondary">This cannot be undone. Your journal stays on this phone.</AppText>
       <Notice
         tone="warning"
-        message="Deleting your account does not cancel a subscription, and a subscription cannot be restored to a new account. Cancel it in the store first."
+        message="Deleting your account does not cancel a subscription: do that in the store. To get it back, create an account with the same e-mail and tap Restore purchase."
         action={{ label: 'Manage subscription', onPress: () => openUrl(billing.managementUrl) }}
       />
       <PasswordField control={form.control} name="password" label="Password" onSubmit={submit} />
