@@ -15,6 +15,15 @@ test('paywall and account sheet', async ({ page }) => {
   await captureScreen(page, 'paywall-pending');
 });
 
+test('paywall: unconfirmed purchase', async ({ page }) => {
+  await openPreview(page, { demo: 0, entitlement: 'none', checkout: 'store-unavailable' });
+  await openModule(page, 'Assistant');
+  await pressButton(page, 'Start 3-day free trial');
+  await createAccount(page, 'sam@example.com');
+  await getVisibleText(page, /Your purchase went through/).waitFor();
+  await captureScreen(page, 'paywall-unconfirmed');
+});
+
 test('sign-in after a password reset', async ({ page }) => {
   await openPreview(page, { demo: 0, entitlement: 'none' });
   await openModule(page, 'Assistant');

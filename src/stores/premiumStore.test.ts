@@ -44,6 +44,14 @@ test('a lapse survives a relaunch with the clock set back', async () => {
   expect((await launchStore()).getStatus()).toBe('unconfirmed');
 });
 
+test('the time between launches counts while the clock is held back', async () => {
+  services.network.setOnline(false);
+  const syncTime = new Date(services.clock.getTime()).toISOString();
+  services.clock.advanceTime(7 * MS_PER_DAY);
+  services.clock.setTime(syncTime);
+  expect((await launchStore()).getStatus()).toBe('unconfirmed');
+});
+
 test.each([
   [1, 0],
   [6, 1],
@@ -78,6 +86,16 @@ test('a sync that settles after a sign-out is discarded', async () => {
   });
   await store.syncEntitlement();
   expect(services.plainStorage.items.size).toBe(0);
+});
+
+test('of two overlapping syncs, the later one decides', async () => {
+  const store = await launchStore();
+  const now = services.clock.getTime();
+  services.billing.getEntitlement
+    .mockResolvedValueOnce(createSampleEntitlement('expired', now))
+    .mockResolvedValueOnce(createSampleEntitlement('trial', now));
+  await Promise.all([store.syncEntitlement(), store.syncEntitlement()]);
+  expect(store.getStatus()).toBe('trial');
 });
 
 test('a damaged cache counts as none', async () => {

@@ -4,13 +4,18 @@ import {
   advanceCache,
   createCache,
   getPremiumStatus,
+  hasPremium,
   isCacheStale,
+  type ClockReading,
   type EntitlementCache,
 } from '../domain/premium/entitlementCache';
 import { getErrorReason } from '../domain/premium/premiumError';
 import { clearPremiumData } from '../services/premium/clearPremiumData';
 import { loadCache, saveCache } from '../services/premium/entitlementStorage';
 import type { Services } from '../services/services';
+
+/** `observeTime` runs once a minute. Later attempts wait for a foreground or a launch. */
+const UNCONFIRMED_PURCHASE_RETRY_COUNT = 10;
 
 export interface PremiumState {
   /** False until the cache and the session have been read from local storage. */
@@ -20,7 +25,9 @@ export interface PremiumState {
   loadState(): Promise<void>;
   setSignedIn(isSignedIn: boolean): void;
   setEntitlement(entitlement: Entitlement): void;
-  /** Ages the cache, and syncs if that ends the entitlement. */
+  /** Makes `observeTime` retry the sync of a paid purchase that the server did not confirm. */
+  markPurchaseUnconfirmed(): void;
+  /** Ages the cache. Syncs if that ends the entitlement, or if a purchase is unconfirmed. */
   observeTime(): void;
   /** Asks the server. A failure rejects and keeps the last entitlement. */
   syncEntitlement(): Promise<void>;
@@ -36,21 +43,30 @@ type Dependencies = Pick<Services, 'account' | 'billing' | 'clock' | 'plainStora
 
 export function createPremiumStore(services: Dependencies): PremiumStore {
   const { account, billing, clock, plainStorage } = services;
-  let monotonicObservedAt = clock.getMonotonicTime();
-  // Lets a sync discard its result after a purchase or a sign-out has superseded it.
-  let revision = 0;
+  // Each sync, purchase and sign-out takes a revision. A result never replaces a later one's.
+  let latestRevision = 0;
+  let appliedRevision = 0;
+  let remainingRetryCount = 0;
+
+  function readClocks(): ClockReading {
+    return { wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
+  }
 
   return createStore<PremiumState>((set, get) => {
     function setCache(cache: EntitlementCache): void {
-      monotonicObservedAt = clock.getMonotonicTime();
       set({ cache });
       // After a failed write the entitlement still holds in memory, and the next launch syncs.
       saveCache(plainStorage, cache).catch(() => undefined);
     }
 
     function updateAge(cache: EntitlementCache | null): void {
-      const monotonicElapsedMs = clock.getMonotonicTime() - monotonicObservedAt;
-      if (cache) setCache(advanceCache(cache, clock.getTime(), monotonicElapsedMs));
+      if (cache) setCache(advanceCache(cache, readClocks()));
+    }
+
+    function applyEntitlement(entitlement: Entitlement, revision: number): void {
+      if (revision < appliedRevision) return;
+      appliedRevision = revision;
+      setCache(createCache(entitlement, readClocks()));
     }
 
     return {
@@ -67,20 +83,22 @@ export function createPremiumStore(services: Dependencies): PremiumStore {
         get().syncInBackground();
       },
       setSignedIn: (isSignedIn) => set({ isSignedIn }),
-      setEntitlement(entitlement) {
-        revision += 1;
-        setCache(createCache(entitlement, clock.getTime()));
+      setEntitlement: (entitlement) => applyEntitlement(entitlement, ++latestRevision),
+      markPurchaseUnconfirmed() {
+        remainingRetryCount = UNCONFIRMED_PURCHASE_RETRY_COUNT;
       },
       observeTime() {
         const previousStatus = getPremiumStatus(get().cache);
         updateAge(get().cache);
-        if (getPremiumStatus(get().cache) !== previousStatus) get().syncInBackground();
+        const hasLapsed = getPremiumStatus(get().cache) !== previousStatus;
+        const shouldRetry = remainingRetryCount > 0 && !hasPremium(get().cache);
+        remainingRetryCount = shouldRetry ? remainingRetryCount - 1 : 0;
+        if (hasLapsed || shouldRetry) get().syncInBackground();
       },
       async syncEntitlement() {
-        const startRevision = revision;
+        const revision = ++latestRevision;
         try {
-          const entitlement = await billing.getEntitlement();
-          if (revision === startRevision) get().setEntitlement(entitlement);
+          applyEntitlement(await billing.getEntitlement(), revision);
         } catch (error) {
           // The cache stays, because Firebase also drops a session during its own outages.
           if (getErrorReason(error) === 'not-signed-in') set({ isSignedIn: false });
@@ -96,7 +114,7 @@ export function createPremiumStore(services: Dependencies): PremiumStore {
         if (isCacheStale(get().cache)) get().syncInBackground();
       },
       async signOut() {
-        revision += 1;
+        appliedRevision = ++latestRevision;
         set({ isSignedIn: false, cache: null });
         await clearPremiumData(services);
       },

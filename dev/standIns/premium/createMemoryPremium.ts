@@ -28,10 +28,11 @@ export function createMemoryPremium(
     callables,
     billing: createBilling(store, callables),
     async seedSubscriber(status) {
-      const now = clock.getTime();
+      const now = { wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
       startTestSession();
       store.setPurchase(status, TEST_LOGIN.email);
-      await saveCache(plainStorage, createCache(createSampleEntitlement(status, now), now));
+      const entitlement = createSampleEntitlement(status, now.wallTime);
+      await saveCache(plainStorage, createCache(entitlement, now));
     },
   };
 }

@@ -10,9 +10,16 @@ import {
 
 const NOW = Date.parse('2027-01-11T09:00:00Z');
 
+function createReading(wallTime, monotonicTime = 0) {
+  return { wallTime, monotonicTime };
+}
+
 function createSyncedCache({ status = 'active', dayCount = 365, deviceTime = NOW } = {}) {
   const periodEnd = NOW + dayCount * MS_PER_DAY;
-  return createCache({ status, trialEndsAt: null, periodEnd, checkedAt: NOW }, deviceTime);
+  return createCache(
+    { status, trialEndsAt: null, periodEnd, checkedAt: NOW },
+    createReading(deviceTime),
+  );
 }
 
 test.each([
@@ -26,29 +33,38 @@ test.each([
 
 test('the cache is honored until exactly 7 days after the sync', () => {
   const cache = createSyncedCache();
-  expect(hasPremium(advanceCache(cache, NOW + 7 * MS_PER_DAY - 1, 0))).toBe(true);
-  expect(hasPremium(advanceCache(cache, NOW + 7 * MS_PER_DAY, 0))).toBe(false);
+  expect(hasPremium(advanceCache(cache, createReading(NOW + 7 * MS_PER_DAY - 1)))).toBe(true);
+  expect(hasPremium(advanceCache(cache, createReading(NOW + 7 * MS_PER_DAY)))).toBe(false);
 });
 
 test('a trial past its end is unconfirmed, because it may have renewed', () => {
   const cache = createSyncedCache({ status: 'trial', dayCount: 3 });
-  expect(getPremiumStatus(advanceCache(cache, NOW + 3 * MS_PER_DAY, 0))).toBe('unconfirmed');
+  expect(getPremiumStatus(advanceCache(cache, createReading(NOW + 3 * MS_PER_DAY)))).toBe(
+    'unconfirmed',
+  );
 });
 
 test('setting the clock back does not revive a lapsed cache', () => {
-  const lapsedCache = advanceCache(createSyncedCache(), NOW + 8 * MS_PER_DAY, 0);
-  expect(hasPremium(advanceCache(lapsedCache, NOW + MS_PER_DAY, 0))).toBe(false);
+  const lapsedCache = advanceCache(createSyncedCache(), createReading(NOW + 8 * MS_PER_DAY));
+  expect(hasPremium(advanceCache(lapsedCache, createReading(NOW + MS_PER_DAY)))).toBe(false);
 });
 
 test('monotonic time ages the cache while the wall clock is held still', () => {
-  expect(hasPremium(advanceCache(createSyncedCache(), NOW, 7 * MS_PER_DAY))).toBe(false);
+  expect(hasPremium(advanceCache(createSyncedCache(), createReading(NOW, 7 * MS_PER_DAY)))).toBe(
+    false,
+  );
+});
+
+test('the uptime after a reboot adds to the uptime before it', () => {
+  const cache = advanceCache(createSyncedCache(), createReading(NOW, 4 * MS_PER_DAY));
+  expect(advanceCache(cache, createReading(NOW, MS_PER_DAY)).ageMs).toBe(5 * MS_PER_DAY);
 });
 
 test.each([-400, 400])('a device clock %i days off at the sync still gives 7 days', (dayCount) => {
   const deviceTime = NOW + dayCount * MS_PER_DAY;
   const cache = createSyncedCache({ deviceTime });
-  expect(hasPremium(advanceCache(cache, deviceTime + 6 * MS_PER_DAY, 0))).toBe(true);
-  expect(hasPremium(advanceCache(cache, deviceTime + 7 * MS_PER_DAY, 0))).toBe(false);
+  expect(hasPremium(advanceCache(cache, createReading(deviceTime + 6 * MS_PER_DAY)))).toBe(true);
+  expect(hasPremium(advanceCache(cache, createReading(deviceTime + 7 * MS_PER_DAY)))).toBe(false);
 });
 
 test('no sequence of clock changes makes the cache younger', () => {
@@ -56,7 +72,7 @@ test('no sequence of clock changes makes the cache younger', () => {
     fc.property(fc.array(fc.integer()), (offsets) => {
       let cache = createSyncedCache();
       for (const offset of offsets) {
-        const nextCache = advanceCache(cache, NOW + offset, 0);
+        const nextCache = advanceCache(cache, createReading(NOW + offset));
         expect(nextCache.ageMs).toBeGreaterThanOrEqual(cache.ageMs);
         cache = nextCache;
       }
@@ -67,6 +83,6 @@ test('no sequence of clock changes makes the cache younger', () => {
 
 test('a premium cache is stale after 6 hours', () => {
   const cache = createSyncedCache();
-  expect(isCacheStale(advanceCache(cache, NOW + 6 * MS_PER_HOUR - 1, 0))).toBe(false);
-  expect(isCacheStale(advanceCache(cache, NOW + 6 * MS_PER_HOUR, 0))).toBe(true);
+  expect(isCacheStale(advanceCache(cache, createReading(NOW + 6 * MS_PER_HOUR - 1)))).toBe(false);
+  expect(isCacheStale(advanceCache(cache, createReading(NOW + 6 * MS_PER_HOUR)))).toBe(true);
 });

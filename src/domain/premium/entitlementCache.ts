@@ -6,30 +6,36 @@ const PREMIUM_SYNC_INTERVAL_MS = 6 * MS_PER_HOUR;
 /** Short, so that a renewal or a completed pending payment takes effect on the next foreground. */
 const FREE_SYNC_INTERVAL_MS = MS_PER_MINUTE;
 
+const clockReadingSchema = z.object({ wallTime: z.number(), monotonicTime: z.number() });
+export type ClockReading = z.infer<typeof clockReadingSchema>;
+
 export const entitlementCacheSchema = z.object({
   entitlement: entitlementSchema,
   /** Time since the server answered. `entitlement` is in server time; the device clock may differ. */
   ageMs: z.number().min(0),
-  /** The device time at which `ageMs` was last updated. */
-  observedAt: z.number(),
+  /** The device's clocks when `ageMs` was last updated. */
+  observedAt: clockReadingSchema,
 });
 export type EntitlementCache = z.infer<typeof entitlementCacheSchema>;
 
 /** `unconfirmed` is a subscription that has lapsed locally and that only a sync can decide. */
 export type PremiumStatus = Entitlement['status'] | 'unconfirmed';
 
-export function createCache(entitlement: Entitlement, deviceTime: number): EntitlementCache {
-  return { entitlement, ageMs: 0, observedAt: deviceTime };
+export function createCache(entitlement: Entitlement, now: ClockReading): EntitlementCache {
+  return { entitlement, ageMs: 0, observedAt: now };
 }
 
-/** A clock change in either direction adds to `ageMs`, so setting the clock back gains nothing. */
-export function advanceCache(
-  cache: EntitlementCache,
-  deviceTime: number,
-  monotonicElapsedMs: number,
-): EntitlementCache {
-  const elapsedMs = Math.max(Math.abs(deviceTime - cache.observedAt), monotonicElapsedMs);
-  return { ...cache, ageMs: cache.ageMs + elapsedMs, observedAt: deviceTime };
+/**
+ * A wall clock change in either direction adds to `ageMs`, so setting the clock back gains nothing.
+ * The monotonic clock counts from the phone's boot, so it covers a wall clock that is held still
+ * between launches. A lower reading than the last one follows a reboot.
+ */
+export function advanceCache(cache: EntitlementCache, now: ClockReading): EntitlementCache {
+  const { wallTime, monotonicTime } = cache.observedAt;
+  const hasRebooted = now.monotonicTime < monotonicTime;
+  const monotonicElapsedMs = hasRebooted ? now.monotonicTime : now.monotonicTime - monotonicTime;
+  const elapsedMs = Math.max(Math.abs(now.wallTime - wallTime), monotonicElapsedMs);
+  return { ...cache, ageMs: cache.ageMs + elapsedMs, observedAt: now };
 }
 
 /** The one rule that gates the meal scanner, the assistant, Insights and the report. */

@@ -36,7 +36,7 @@ const MESSAGES: Record<PremiumErrorReason, string> = {
   'model-unavailable': 'The AI is not available right now. Please try again later.',
   'purchase-not-found': 'The store has no record of this purchase.',
   'purchase-other-account':
-    'This subscription belongs to another Ampoule account. Sign out in Settings, then sign in with the e-mail that you subscribed with.',
+    'This subscription belongs to another Ampoule account. Sign out in Settings, then use the e-mail that you subscribed with.',
   'store-unavailable': 'The store could not be reached. Please try again.',
   'not-configured': 'Accounts and Premium are not available in this version of Ampoule.',
   network: 'Ampoule could not be reached. Check your connection and try again.',
@@ -48,7 +48,7 @@ const MESSAGES: Record<PremiumErrorReason, string> = {
   'account-disabled': 'This account has been disabled.',
   'checkout-failed': 'The store could not complete the purchase. Please try again.',
   'purchase-unconfirmed':
-    'Your purchase went through, but Ampoule could not confirm it yet. Tap Restore purchase: you will not be charged again.',
+    'Your purchase went through, but Ampoule could not confirm it yet. It will try again by itself, or tap Restore purchase. You will not be charged twice.',
   unknown: 'Something went wrong. Please try again.',
 };
 

@@ -65,7 +65,9 @@ export function useCheckout(): Checkout {
       setActiveAction(action);
       applyResult(action, await callBilling());
     } catch (error) {
-      if (getErrorReason(error) === 'not-signed-in') store.getState().setSignedIn(false);
+      const reason = getErrorReason(error);
+      if (reason === 'not-signed-in') store.getState().setSignedIn(false);
+      if (reason === 'purchase-unconfirmed') store.getState().markPurchaseUnconfirmed();
       setNotice({ tone: 'danger', message: describePremiumError(error) });
     } finally {
       isRunning.current = false;

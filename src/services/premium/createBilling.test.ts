@@ -52,9 +52,34 @@ describe('purchase', () => {
     expect(fakeStore.finishPurchase).not.toHaveBeenCalled();
   });
 
+  test.each(['store-unavailable', 'pending'])(
+    'starts no second checkout after one that ended as %s',
+    async (scenario) => {
+      fakeStore.setCheckoutScenario(scenario);
+      await Promise.allSettled([billing.purchase('yearly')]);
+      await Promise.allSettled([billing.purchase('monthly')]);
+      expect(fakeStore.purchase).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  test("does not charge a device that holds another account's subscription", async () => {
+    fakeStore.setPurchase('active', 'other@example.com');
+    await expect(billing.purchase('monthly')).rejects.toMatchObject({
+      reason: 'purchase-other-account',
+    });
+    expect(fakeStore.purchase).not.toHaveBeenCalled();
+  });
+
+  test('charges a former subscriber', async () => {
+    fakeStore.setPurchase('expired', TEST_LOGIN.email);
+    expect(await billing.purchase('yearly')).toMatchObject({ entitlement: { status: 'active' } });
+  });
+
   test('syncs a subscription that the store says is already owned', async () => {
-    fakeStore.setPurchase('active', TEST_LOGIN.email);
-    fakeStore.purchase.mockResolvedValue({ status: 'already-owned' });
+    fakeStore.purchase.mockImplementation(async () => {
+      fakeStore.setPurchase('active', TEST_LOGIN.email);
+      return { status: 'already-owned' };
+    });
     expect(await billing.purchase('yearly')).toMatchObject({ entitlement: { status: 'active' } });
   });
 

@@ -5,7 +5,7 @@ import {
   type Entitlement,
   type SyncEntitlementResponse,
 } from '../../../functions/src/contract';
-import type { StoreBillingModule } from '../../../modules/store-billing/types';
+import type { StoreBillingModule, StorePurchase } from '../../../modules/store-billing/types';
 import { selectOffers, type Offer, type OfferId } from '../../domain/premium/offers';
 import {
   getErrorReason,
@@ -33,6 +33,10 @@ function rethrowAs(reason: PremiumErrorReason): (cause: unknown) => never {
   };
 }
 
+function isCurrent(entitlement: Entitlement): boolean {
+  return isEntitled(entitlement, entitlement.checkedAt);
+}
+
 /** The store takes the payment; only the server's answer grants the entitlement. */
 export function createBilling(store: StoreBillingModule, callables: Callables): Billing {
   function syncAccount(): Promise<SyncEntitlementResponse> {
@@ -47,14 +51,29 @@ export function createBilling(store: StoreBillingModule, callables: Callables): 
     return entitlement;
   }
 
-  async function syncDevicePurchase(): Promise<BillingResult> {
+  /** Submits a purchase that the store has charged for, so a failure must not invite another. */
+  async function confirmPurchase(reference: string): Promise<Entitlement> {
+    try {
+      return await submitPurchase(reference);
+    } catch (error) {
+      if (getErrorReason(error) === 'purchase-other-account') throw error;
+      throw new PremiumError('purchase-unconfirmed', error);
+    }
+  }
+
+  /** Prefers a paid purchase to a pending one. */
+  async function findDevicePurchase(): Promise<StorePurchase | undefined> {
     const purchases = await withDeadline(store.getPurchases()).catch(
       rethrowAs('store-unavailable'),
     );
-    const paidPurchase = purchases.find(({ isPending }) => !isPending);
-    if (!paidPurchase && purchases.length > 0) return { status: 'pending' };
-    const entitlement = paidPurchase
-      ? await submitPurchase(paidPurchase.reference)
+    return purchases.find(({ isPending }) => !isPending) ?? purchases[0];
+  }
+
+  async function syncDevicePurchase(): Promise<BillingResult> {
+    const devicePurchase = await findDevicePurchase();
+    if (devicePurchase?.isPending) return { status: 'pending' };
+    const entitlement = devicePurchase
+      ? await submitPurchase(devicePurchase.reference)
       : (await syncAccount()).entitlement;
     return { status: 'completed', entitlement };
   }
@@ -68,11 +87,7 @@ export function createBilling(store: StoreBillingModule, callables: Callables): 
     return offers;
   }
 
-  async function purchase(offerId: OfferId): Promise<BillingResult> {
-    // Proves that the server is reachable, and that the account has no subscription, before a charge.
-    const { entitlement, accountToken } = await syncAccount();
-    if (isEntitled(entitlement, entitlement.checkedAt)) return { status: 'completed', entitlement };
-
+  async function runCheckout(offerId: OfferId, accountToken: string): Promise<BillingResult> {
     const offer = (await getOffers()).find(({ id }) => id === offerId);
     if (!offer) throw new PremiumError('store-unavailable');
     const result = await store
@@ -80,13 +95,25 @@ export function createBilling(store: StoreBillingModule, callables: Callables): 
       .catch(rethrowAs('checkout-failed'));
     if (result.status === 'already-owned') return syncDevicePurchase();
     if (result.status !== 'purchased') return { status: result.status };
+    return { status: 'completed', entitlement: await confirmPurchase(result.reference) };
+  }
 
-    try {
-      return { status: 'completed', entitlement: await submitPurchase(result.reference) };
-    } catch (error) {
-      if (getErrorReason(error) === 'purchase-other-account') throw error;
-      throw new PremiumError('purchase-unconfirmed', error);
+  /**
+   * Charges only if the server is reachable and neither the account nor the device has a
+   * subscription. Google Play would otherwise sell the second plan beside the first.
+   */
+  async function purchase(offerId: OfferId): Promise<BillingResult> {
+    const { entitlement, accountToken } = await syncAccount();
+    if (isCurrent(entitlement)) return { status: 'completed', entitlement };
+
+    const devicePurchase = await findDevicePurchase();
+    if (devicePurchase?.isPending) return { status: 'pending' };
+    if (devicePurchase) {
+      const deviceEntitlement = await confirmPurchase(devicePurchase.reference);
+      if (isCurrent(deviceEntitlement))
+        return { status: 'completed', entitlement: deviceEntitlement };
     }
+    return runCheckout(offerId, accountToken);
   }
 
   async function getEntitlement(): Promise<Entitlement> {

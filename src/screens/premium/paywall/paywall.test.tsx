@@ -5,7 +5,8 @@ import { submitCredentials } from '../../../../test/support/premium/accountActio
 import { createSubscriberServices } from '../../../../test/support/premium/createSubscriberServices';
 import { renderApp } from '../../../../test/support/renderApp';
 import { backgroundApp, pressControl, startEntry } from '../../../../test/support/userActions';
-import { MS_PER_DAY } from '../../../domain/time/localDate';
+import { PremiumError } from '../../../domain/premium/premiumError';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../domain/time/localDate';
 
 const NEW_LOGIN = { email: 'sam@example.com', password: 'a long password' };
 
@@ -60,6 +61,35 @@ test('a pending payment unlocks the feature when it clears', async () => {
   await screen.findByText(/waiting for approval/);
   await act(async () => fakeStore.setPurchase('trial'));
   expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+});
+
+describe('a purchase whose sync fails', () => {
+  async function startUnconfirmedTrial() {
+    const services = await openPaywall();
+    jest.spyOn(services.callables, 'syncEntitlement');
+    const { purchase } = services.fakeStore;
+    jest.spyOn(services.fakeStore, 'purchase').mockImplementation((...checkout) => {
+      services.callables.syncEntitlement.mockRejectedValueOnce(new PremiumError('timeout'));
+      return purchase(...checkout);
+    });
+    await startTrial();
+    await screen.findByText(/^Your purchase went through/);
+    return services;
+  }
+
+  test('unlocks the feature a minute later', async () => {
+    const { clock } = await startUnconfirmedTrial();
+    clock.advanceTime(MS_PER_MINUTE);
+    await act(() => jest.advanceTimersByTimeAsync(MS_PER_MINUTE));
+    expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+  });
+
+  test('unlocks the feature at the next launch', async () => {
+    const services = await startUnconfirmedTrial();
+    screen.unmount();
+    await openPaywall(services);
+    expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+  });
 });
 
 test('dismissing the account sheet starts no checkout', async () => {
