@@ -61,6 +61,9 @@ test('assistant: a conversation', async ({ page }) => {
   await pressButton(page, 'Allow and continue');
   await getVisibleText(page, 'This is a sample reply.').waitFor();
   await captureScreen(page, 'conversation');
+  await pressButton(page, 'Report this answer');
+  await captureScreen(page, 'conversation-report');
+  await pressButton(page, 'Cancel');
   for (const question of ['Where are they made?', 'How long are they?']) {
     await fillField(page, 'Your question', question);
     await pressButton(page, 'Send');

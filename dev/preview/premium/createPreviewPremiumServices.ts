@@ -6,7 +6,7 @@ import type { Network, PremiumServices } from '../../../src/services/premium/pre
 import { conditionsStore } from '../../standIns/conditions';
 import { CHECKOUT_SCENARIOS, createFakeStore } from '../../standIns/premium/createFakeStore';
 import { createMemoryPremium } from '../../standIns/premium/createMemoryPremium';
-import { SAMPLE_LEGAL_LINKS } from '../../standIns/premium/sampleLegalLinks';
+import { SAMPLE_OPERATOR_SETTINGS } from '../../standIns/premium/sampleOperatorSettings';
 import { readUrlParameter } from '../urlParameters';
 import { browserConnection } from './browserConnection';
 
@@ -38,7 +38,7 @@ export async function createPreviewPremiumServices(core: CoreServices): Promise<
   if (checkoutScenario) store.setCheckoutScenario(checkoutScenario);
   const browserServices = {
     network,
-    legalLinks: SAMPLE_LEGAL_LINKS,
+    ...SAMPLE_OPERATOR_SETTINGS,
     openUrl: async (url: string) => window.alert(`On a phone, this opens ${url}`),
   };
 

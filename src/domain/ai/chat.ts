@@ -12,3 +12,10 @@ export function createThreadTitle(question: string): string {
   if (characters.length <= MAX_TITLE_LENGTH) return characters.join('');
   return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
 }
+
+/** Builds a mailto URL (RFC 6068) whose body quotes `reply`. */
+export function createReportUrl(supportEmail: string, reply: string): string {
+  const subject = encodeURIComponent('Report of an assistant answer');
+  const body = `What is wrong with this answer?\n\n\nThe answer:\n${reply}`;
+  return `mailto:${supportEmail}?subject=${subject}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`;
+}

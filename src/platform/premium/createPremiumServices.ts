@@ -27,6 +27,7 @@ export function createPremiumServices(): PremiumServices {
       termsUrl: process.env.EXPO_PUBLIC_TERMS_URL || null,
       privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL || null,
     },
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL || null,
     openUrl: (url) => Linking.openURL(url),
   };
 }

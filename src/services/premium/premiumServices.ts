@@ -60,5 +60,7 @@ export interface PremiumServices extends Backend {
   network: Network;
   /** A URL is null when the build does not set it. */
   legalLinks: { termsUrl: string | null; privacyUrl: string | null };
+  /** Receives reports of the assistant's replies. Null when the build does not set it. */
+  supportEmail: string | null;
   openUrl(url: string): Promise<void>;
 }

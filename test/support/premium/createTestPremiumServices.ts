@@ -4,7 +4,7 @@ import {
   createMemoryPremium,
   type MemoryPremium,
 } from '../../../dev/standIns/premium/createMemoryPremium';
-import { SAMPLE_LEGAL_LINKS } from '../../../dev/standIns/premium/sampleLegalLinks';
+import { SAMPLE_OPERATOR_SETTINGS } from '../../../dev/standIns/premium/sampleOperatorSettings';
 import type { Network, PremiumServices } from '../../../src/services/premium/premiumServices';
 import type { TestCoreServices } from '../createTestCoreServices';
 
@@ -22,7 +22,7 @@ export function createTestPremiumServices(core: TestCoreServices): TestPremiumSe
     ...createMemoryPremium(core, fakeStore, network),
     network,
     fakeStore,
-    legalLinks: SAMPLE_LEGAL_LINKS,
+    ...SAMPLE_OPERATOR_SETTINGS,
     openUrl: jest.fn(async () => undefined),
   };
 }

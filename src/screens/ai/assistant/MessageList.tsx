@@ -7,6 +7,7 @@ import type { ChatMessage } from '../../../database/schema/chat';
 import { RADIUS, SPACING } from '../../../theme/layout';
 import { createStylesHook, useTheme } from '../../../theme/useTheme';
 import { ReplyText } from './ReplyText';
+import { ReportButton } from './ReportButton';
 
 interface MessageListProps {
   /** Oldest first. */
@@ -28,6 +29,7 @@ function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
   ) : (
     <View style={[styles.bubble, styles.reply]}>
       <ReplyText markdown={message.text} />
+      <ReportButton reply={message.text} />
     </View>
   );
 }
@@ -77,6 +79,7 @@ export function MessageList({
         isReplyPending ? <PendingBubble /> : <View style={styles.footer}>{children}</View>
       }
       keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.content}
     />

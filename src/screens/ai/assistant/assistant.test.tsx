@@ -28,7 +28,7 @@ async function openAssistant({ status = 'active', aiConsentAt = 1, seed = undefi
   askAssistant.mockResolvedValue({ text: 'An answer' });
   const { database } = await renderApp({ services, seed, settings: { aiConsentAt } });
   await openModule('Assistant');
-  return { askAssistant, database };
+  return { askAssistant, database, openUrl: services.openUrl };
 }
 
 async function askQuestion(text) {
@@ -114,6 +114,16 @@ test('a reply loads no image and opens no link', async () => {
   fireEvent.press(await screen.findByText('Source'));
   expect(Linking.openURL).not.toHaveBeenCalled();
   expect(screen.root.findAll(({ props }) => props.source?.uri !== undefined)).toEqual([]);
+});
+
+test('Report drafts an e-mail to the operator that quotes the reply', async () => {
+  const { openUrl } = await openAssistant({ seed: seedThread });
+  await pressControl(/^About thread/);
+  await pressControl('Report this answer');
+  await pressControl('Draft e-mail');
+  expect(openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/^mailto:support@example\.com\?.*Earlier$/),
+  );
 });
 
 test('without Premium, a thread can be read but not continued', async () => {
