@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasPremium } from '../../../hooks/usePremium';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/layout';
@@ -30,6 +31,8 @@ export function Composer({ draft, isWaiting = false }: ComposerProps): ReactElem
   const hasPremium = useHasPremium();
   const isOnline = useIsOnline();
   const isTooLong = draft.text.length > LIMITS.questionLength;
+  const lengthError = `Shorten your question to ${formatNumber(LIMITS.questionLength)} characters.`;
+  useAnnouncement(isTooLong ? lengthError : null);
 
   if (!hasPremium) {
     return (
@@ -46,7 +49,7 @@ export function Composer({ draft, isWaiting = false }: ComposerProps): ReactElem
       {!isOnline && <OfflineNotice feature="assistant" />}
       {isTooLong && (
         <AppText variant="captionStrong" role="alert" isCentered>
-          {`Shorten your question to ${formatNumber(LIMITS.questionLength)} characters.`}
+          {lengthError}
         </AppText>
       )}
       <Row align="flex-end" style={styles.box}>

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Stack';
 import type { ChatMessage } from '../../../database/schema/chat';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../../theme/layout';
 import { createStylesHook, useTheme } from '../../../theme/useTheme';
 import { ReplyText } from './ReplyText';
@@ -37,12 +38,11 @@ function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
 function PendingBubble(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement('Writing an answer');
   return (
     <Row style={[styles.bubble, styles.reply, styles.pending]}>
       <ActivityIndicator color={colors.accent} aria-hidden />
-      <AppText color="secondary" aria-live="polite">
-        Writing an answer
-      </AppText>
+      <AppText color="secondary">Writing an answer</AppText>
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { LIMITS } from '../../../../functions/src/contract';
 import { showToast } from '../../../components/overlays/showToast';
 import { listMessages, saveReply } from '../../../database/chatRepository';
@@ -28,6 +29,7 @@ export function useReplyRequest(threadId: string): ReplyRequest {
     const reply = { id: generateId(), threadId, text: response.text, at: clock.getTime() };
     try {
       journal.write((database) => saveReply(database, question.id, reply));
+      AccessibilityInfo.announceForAccessibility('The assistant has answered');
     } catch (error) {
       showToast({ message: describeSaveError(error), tone: 'danger' });
     }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -22,10 +22,14 @@ import { PaywallLinks } from './PaywallLinks';
 import { StatusNotice } from './StatusNotice';
 import { useOffers } from './useOffers';
 
+/** Below this window height, the plans come first so that they show without scrolling. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function Paywall(): ReactElement {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { formatDate } = useFormatter();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const today = useToday();
   const { offers, reloadOffers } = useOffers();
   const { activeAction, notice, purchase, restore } = useCheckout();
@@ -42,16 +46,21 @@ export function Paywall(): ReactElement {
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
         <Stack gap="sm">
-          <AppText variant="title" role="heading" style={styles.title}>
+          <AppText
+            variant="title"
+            role="heading"
+            style={isShortWindow ? styles.shortTitle : styles.title}
+          >
             See what your journal is telling you
           </AppText>
           <AppText color="secondary">Logging stays free, and stays on your phone.</AppText>
         </Stack>
         <StatusNotice />
-        <FeatureList />
+        {!isShortWindow && <FeatureList />}
         {Array.isArray(offers) && (
           <OfferPicker offers={offers} selectedId={offer?.id} onSelect={setSelectedId} />
         )}
+        {isShortWindow && <FeatureList />}
       </ScrollView>
       <Stack gap="sm" style={[styles.footer, { paddingBottom: bottomInset + SPACING.xs }]}>
         {notice && <Notice {...notice} />}
@@ -89,5 +98,6 @@ const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
   title: { fontSize: 32, lineHeight: 38 },
+  shortTitle: { fontSize: 24, lineHeight: 30 },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });
