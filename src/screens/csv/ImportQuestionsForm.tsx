@@ -108,7 +108,7 @@ export function ImportQuestionsForm({
           label="Water unit"
           icon="water"
           cell={questions.waterUnit}
-          question="The file doesn’t say how this day’s water is measured. Choose its unit, or skip water and import the rest."
+          question="The file doesn’t name the unit of its daily water. Choose one, or skip water and import the rest."
           options={[
             { value: 'oz', label: 'oz' },
             { value: 'ml', label: 'ml' },

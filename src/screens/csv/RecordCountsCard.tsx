@@ -14,22 +14,39 @@ const KIND_ROWS: (ListRowProps & { kind: ImportKind })[] = [
   { kind: 'waterTotals', title: 'Days of water', icon: 'water', tone: 'water' },
 ];
 
+function formatRange(
+  values: number[],
+  formatValue: (value: number) => string,
+  unit: string,
+): string | undefined {
+  if (values.length === 0) return undefined;
+  const min = formatValue(values.reduce((first, second) => Math.min(first, second)));
+  const max = formatValue(values.reduce((first, second) => Math.max(first, second)));
+  return `${min === max ? min : `${min} to ${max}`} ${unit}`;
+}
+
 interface RecordCountsCardProps {
   label: string;
   plan: ImportPlan;
 }
 
 export function RecordCountsCard({ label, plan }: RecordCountsCardProps): ReactElement {
-  const { formatNumber, formatWeight, weightUnit } = useFormatter();
+  const { formatNumber, formatVolume, formatWeight, volumeUnit, weightUnit } = useFormatter();
   const { newRecords } = plan;
 
-  /** The range makes a wrong unit visible before the import. */
-  function describeWeights(): string {
-    const weightsKg = newRecords.weights.map(({ value }) => value);
-    const min = formatWeight(weightsKg.reduce((first, second) => Math.min(first, second)));
-    const max = formatWeight(weightsKg.reduce((first, second) => Math.max(first, second)));
-    return `${min === max ? min : `${min} to ${max}`} ${weightUnit}`;
-  }
+  // A range makes a wrong unit visible before the import.
+  const subtitles: Partial<Record<ImportKind, string>> = {
+    weights: formatRange(
+      newRecords.weights.map(({ value }) => value),
+      formatWeight,
+      weightUnit,
+    ),
+    waterTotals: formatRange(
+      newRecords.waterTotals.map(({ ml }) => ml),
+      formatVolume,
+      `${volumeUnit} a day`,
+    ),
+  };
 
   return (
     <ListCard label={label}>
@@ -37,7 +54,7 @@ export function RecordCountsCard({ label, plan }: RecordCountsCardProps): ReactE
         <ListRow
           key={kind}
           {...row}
-          subtitle={kind === 'weights' ? describeWeights() : undefined}
+          subtitle={subtitles[kind]}
           trailing={<ValueText variant="value" value={formatNumber(newRecords[kind].length)} />}
         />
       ))}

@@ -72,6 +72,11 @@ test('a Water column without a unit is imported in the unit that the user picks'
   expect(database.select().from(waterLogs).all()).toMatchObject([{ ml: expect.closeTo(1892.71) }]);
 });
 
+test('the preview shows the range of the daily water totals', async () => {
+  await chooseFile('Date,Shot,Water (L)\n2025-09-05,,1.5\n2025-09-06,,2');
+  expect(await screen.findByText('1,500 to 2,000 ml a day')).toBeOnTheScreen();
+});
+
 test('skipping the Water column keeps the rest of the file and the earlier answers', async () => {
   await chooseFile('Date,Shot,Weight,Water\n2025-09-05,,180,64');
   await pressControl('Pounds');
