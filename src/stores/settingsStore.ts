@@ -20,7 +20,9 @@ export function createSettingsStore(storage: KeyValueStorage, initial: Settings)
       try {
         await saveSettings(storage, get().settings);
       } catch (error) {
-        set({ settings: previousSettings });
+        // Only the keys of `changes` revert, because another update may have succeeded meanwhile.
+        const previousValues = Object.entries(previousSettings).filter(([key]) => key in changes);
+        set({ settings: { ...get().settings, ...Object.fromEntries(previousValues) } });
         throw error;
       }
     },

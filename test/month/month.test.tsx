@@ -85,8 +85,10 @@ describe.each([
     phone = await launchPhone();
   });
 
-  test('Home names the fifth site, because 34 doses went round ten sites', () => {
-    expectTexts('Next site Left thigh', 'Last: Lower right abdomen · Today');
+  test('Home names the site that was used longest ago', () => {
+    // Doses 24 and 25 took the fifth and the fourth site, because the vial overtook the late pen.
+    // Ten doses later, dose 34 returns to the fifth, and the fourth is next.
+    expectTexts('Next site Lower right abdomen', 'Last: Left thigh · Today');
   });
 
   test("Home shows the day's meal, water and sleep, and the weight", () => {
@@ -116,7 +118,7 @@ describe.each([
     // 7 February, then 2 February (the late pen) and 3 February.
     expectLabels(
       'Upper left abdomen, Used 2 days ago',
-      'Left thigh, Used 7 days ago, suggested next',
+      'Lower right abdomen, Used 7 days ago, suggested next',
       'Left arm, Used 6 days ago',
     );
   });

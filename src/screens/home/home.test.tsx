@@ -26,6 +26,14 @@ test('Home shows the new day when the app stays open past midnight', async () =>
   expect(screen.getByText(/^Tuesday,? 12 January$/)).toBeOnTheScreen();
 });
 
+test('a tap on water does not render the other cards again', async () => {
+  await renderApp({ seed: seedWaterLog });
+  const getWeightButtonProps = () => screen.getByRole('button', { name: 'Add first weight' }).props;
+  const initialProps = getWeightButtonProps();
+  await pressControl('Add 250 ml of water');
+  expect(getWeightButtonProps()).toBe(initialProps);
+});
+
 describe('the title', () => {
   test('is "Welcome" while the journal is empty', async () => {
     await renderApp();
