@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme/layout';
+import { useFocusedTabPress } from '../screen/useFocusedTabPress';
 import { Stack } from '../Stack';
 
 export interface VirtualListProps<Item> {
@@ -26,8 +27,11 @@ export function VirtualList<Item>({
   onEndReached,
 }: VirtualListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useFocusedTabPress(() => listRef.current?.scrollToOffset({ offset: 0, animated: true }));
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

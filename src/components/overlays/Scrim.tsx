@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/useTheme';
 
@@ -11,6 +12,8 @@ export function Scrim({ onDismiss }: { onDismiss(): void }): ReactElement {
   const onBackButton = useEffectEvent(onDismiss);
   useEffect(() => {
     Keyboard.dismiss();
+    // A toast would lie above the overlay's controls.
+    Toast.hide();
     return device.interceptBackButton(() => onBackButton());
   }, [device]);
   return (

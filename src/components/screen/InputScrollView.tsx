@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
 import { getRevealOffset } from './getRevealOffset';
+import { useFocusedTabPress } from './useFocusedTabPress';
 
 /** The height of the hint or error below an input. */
 const MESSAGE_HEIGHT = 32;
@@ -15,6 +16,7 @@ export function InputScrollView(props: InputScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
+  useFocusedTabPress(() => scrollViewRef.current?.scrollTo({ y: 0 }));
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
