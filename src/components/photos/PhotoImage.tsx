@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 /** Larger text would break mid-word in a grid tile. */
-const MAX_FONT_SCALES: Record<PhotoVariant, number> = { thumbnail: 1.15, full: 2 };
+const MAX_FONT_SCALES: Record<PhotoVariant, number> = { thumbnail: 1.05, full: 2 };
 
 interface PhotoLayoutProps {
   /** Read by screen readers. Omit it inside a control that has its own label. */
@@ -89,7 +89,7 @@ export function StoredPhotoImage({
       {isMissing && <Icon name="image-outline" size={isCompact ? 18 : 28} />}
       {isMissing && !isCompact && (
         <AppText
-          variant="caption"
+          variant="captionStrong"
           color="secondary"
           isCentered
           maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
@@ -98,7 +98,7 @@ export function StoredPhotoImage({
         </AppText>
       )}
       {isMissing && !isCompact && variant === 'full' && (
-        <AppText variant="small" color="secondary" isCentered>
+        <AppText variant="caption" color="secondary" isCentered>
           Its file is missing or could not be read.
         </AppText>
       )}
