@@ -48,7 +48,7 @@ const MESSAGES: Record<PremiumErrorReason, string> = {
   'account-disabled': 'This account has been disabled.',
   'checkout-failed': 'The store could not complete the purchase. Please try again.',
   'purchase-unconfirmed':
-    'Your purchase went through, but Ampoule could not confirm it yet. It will try again by itself, or tap Restore purchase. You will not be charged twice.',
+    'Your purchase went through and is still being confirmed. You will not be charged twice.',
   unknown: 'Something went wrong. Please try again.',
 };
 

@@ -67,8 +67,12 @@ export function useCheckout(): Checkout {
     } catch (error) {
       const reason = getErrorReason(error);
       if (reason === 'not-signed-in') store.getState().setSignedIn(false);
-      if (reason === 'purchase-unconfirmed') store.getState().markPurchaseUnconfirmed();
-      setNotice({ tone: 'danger', message: describePremiumError(error) });
+      const isUnconfirmed = reason === 'purchase-unconfirmed';
+      if (isUnconfirmed) store.getState().markPurchaseUnconfirmed();
+      setNotice({
+        tone: isUnconfirmed ? 'warning' : 'danger',
+        message: describePremiumError(error),
+      });
     } finally {
       isRunning.current = false;
       setActiveAction(null);
