@@ -1,7 +1,7 @@
 import { createTestJournal } from '../../test/support/createTestJournal';
 import { seedProduct } from '../../test/support/doseFixtures';
 import { DAILY, seedSchedule, seedTakenOccurrence } from '../../test/support/scheduleFixtures';
-import { getInventoryItem } from './inventoryRepository';
+import { getInventoryItem, listInventory } from './inventoryRepository';
 
 let database;
 beforeEach(async () => {
@@ -54,4 +54,11 @@ test('two schedules share the stock in time order', () => {
   seedSchedule(database);
   seedSchedule(database, { scheduleId: 'evening', time: '20:00', dose: 5 });
   expect(getForecast()).toEqual({ dosesLeft: 3, lastsUntil: '2027-01-18' });
+});
+
+test('a product with an alert is listed first', () => {
+  seedProduct(database);
+  seedProduct(database, { id: 'low', name: 'Zinc', reorderAt: 10 });
+  const names = listInventory(database, '2027-01-11').map(({ product }) => product.name);
+  expect(names).toEqual(['Zinc', 'BPC-157']);
 });

@@ -31,9 +31,12 @@ export function getInventoryItem(database: Database, id: string, today: LocalDat
   return toInventoryItem(getProduct(database, id), readFutureRecords(database, today), today);
 }
 
+/** Lists the products that have an alert first, each group by name. */
 export function listInventory(database: Database, today: LocalDate): InventoryItem[] {
   const records = readFutureRecords(database, today);
-  return listActiveProducts(database).map((product) => toInventoryItem(product, records, today));
+  return listActiveProducts(database)
+    .map((product) => toInventoryItem(product, records, today))
+    .sort((first, second) => Math.sign(second.alerts.length) - Math.sign(first.alerts.length));
 }
 
 export function listItemsWithAlerts(database: Database, today: LocalDate): InventoryItem[] {

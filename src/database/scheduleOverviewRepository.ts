@@ -31,10 +31,12 @@ export function joinProducts<Item extends { productId: string }>(
   });
 }
 
-/** Lists the running schedules first, each group by time of day. */
+/** Lists the running schedules first, each group by product name and then time of day. */
 export function listScheduleSummaries(database: Database, today: LocalDate): ScheduleSummary[] {
   const records = readFutureRecords(database, today);
-  return joinProducts(listAllProducts(database), listSchedules(database))
+  const schedules = listSchedules(database);
+  return listAllProducts(database)
+    .flatMap((product) => joinProducts([product], schedules))
     .map(({ product, ...schedule }) => {
       const versions = records.versions.filter(
         ({ scheduleId }) => scheduleId === schedule.scheduleId,

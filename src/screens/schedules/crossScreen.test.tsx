@@ -103,3 +103,14 @@ describe('stock, forecast and adherence agree', () => {
     });
   });
 });
+
+test('deleting the product keeps its adherence and ends its schedule', async () => {
+  await renderThreeDays();
+  await pressControl(/^BPC-157 is running low/);
+  await pressControl('Edit product');
+  await pressControl('Delete product');
+  await pressControl('Delete');
+  await openModule('Schedules');
+  expect(screen.getByText(INITIAL.adherence)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Next: /)).toBeNull();
+});

@@ -40,7 +40,9 @@ export function TodayRows({ due, closed }: TodayRowsProps): ReactElement | null 
 
   function describeDetails(occurrence: DueDose): string {
     const time = describeOccurrenceTime(occurrence, today, formatter);
-    return occurrence.siteCode ? `${time}\n${SITES[occurrence.siteCode].label}` : time;
+    const timeAndDose = `${time} · ${formatDose(formatter, occurrence)}`;
+    const { siteCode } = occurrence;
+    return siteCode ? `${timeAndDose}\n${SITES[siteCode].label}` : timeAndDose;
   }
 
   return (
@@ -50,7 +52,7 @@ export function TodayRows({ due, closed }: TodayRowsProps): ReactElement | null 
           <Row key={toOccurrenceId(occurrence)} gap="xs">
             <Stack isFlexible>
               <ListRow
-                title={`${occurrence.product.name} · ${formatDose(formatter, occurrence)}`}
+                title={occurrence.product.name}
                 subtitle={describeDetails(occurrence)}
                 trailing={false}
                 onPress={() => openDoseForm(occurrence)}

@@ -79,7 +79,7 @@ test('two products due together are both deducted, at different sites', async ()
 
 test('a second due dose is logged at the site that its row shows', async () => {
   const { database } = await renderSchedule({ seed: seedSecondProduct });
-  expect(screen.getByText(/08:00.Upper right abdomen$/s)).toBeOnTheScreen();
+  expect(screen.getByText(/08:00 · 5 mg.Upper right abdomen$/s)).toBeOnTheScreen();
   await pressControl('Log Tirzepatide');
   expect(listDoses(database)).toMatchObject([{ siteCode: 'abd_ur' }]);
 });
