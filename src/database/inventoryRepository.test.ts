@@ -62,3 +62,12 @@ test('a product with an alert is listed first', () => {
   const names = listInventory(database, '2027-01-11').map(({ product }) => product.name);
   expect(names).toEqual(['Zinc', 'BPC-157']);
 });
+
+test('an overdue dose that Home still asks for uses up stock', () => {
+  seedProduct(database, { quantityOnHand: 5 });
+  seedSchedule(database, {
+    startsOn: '2027-01-08',
+    recurrence: { kind: 'weekdays', weekdays: [5] },
+  });
+  expect(getForecast()).toEqual({ dosesLeft: 2, lastsUntil: '2027-01-15' });
+});

@@ -1,4 +1,5 @@
 import { listStockAlerts, type StockAlert } from '../domain/doses/stockStatus';
+import { getDueRange } from '../domain/schedules/dueOccurrences';
 import { selectProductRecords, type ScheduleRecords } from '../domain/schedules/occurrences';
 import { forecastStock, type StockForecast } from '../domain/schedules/stockForecast';
 import type { LocalDate } from '../domain/time/localDate';
@@ -15,6 +16,11 @@ export interface InventoryItem {
   forecast: StockForecast | null;
 }
 
+/** Starts before `today`, because a dose that is overdue still needs stock. */
+function readForecastRecords(database: Database, today: LocalDate): ScheduleRecords {
+  return readFutureRecords(database, getDueRange(today).from);
+}
+
 function toInventoryItem(
   product: Product,
   records: ScheduleRecords,
@@ -28,19 +34,19 @@ function toInventoryItem(
 }
 
 export function getInventoryItem(database: Database, id: string, today: LocalDate): InventoryItem {
-  return toInventoryItem(getProduct(database, id), readFutureRecords(database, today), today);
+  return toInventoryItem(getProduct(database, id), readForecastRecords(database, today), today);
 }
 
 /** Lists the products that have an alert first, each group by name. */
 export function listInventory(database: Database, today: LocalDate): InventoryItem[] {
-  const records = readFutureRecords(database, today);
+  const records = readForecastRecords(database, today);
   return listActiveProducts(database)
     .map((product) => toInventoryItem(product, records, today))
     .sort((first, second) => Math.sign(second.alerts.length) - Math.sign(first.alerts.length));
 }
 
 export function listItemsWithAlerts(database: Database, today: LocalDate): InventoryItem[] {
-  const records = readFutureRecords(database, today);
+  const records = readForecastRecords(database, today);
   return listActiveProducts(database)
     .filter((product) => listStockAlerts(product, today).length > 0)
     .map((product) => toInventoryItem(product, records, today));

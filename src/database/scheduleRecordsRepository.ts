@@ -72,7 +72,9 @@ export function readScheduleRecords(database: Database, range: DateRange): Sched
   };
 }
 
-/** Reads the rows that decide which doses are asked for from `today` on. */
-export function readFutureRecords(database: Database, today: LocalDate): ScheduleRecords {
-  return omitStoppedSchedules(readScheduleRecords(database, { from: today, to: MAX_LOCAL_DATE }));
+/** Reads the rows that decide which doses are asked for from `firstDate` on. */
+export function readFutureRecords(database: Database, firstDate: LocalDate): ScheduleRecords {
+  return omitStoppedSchedules(
+    readScheduleRecords(database, { from: firstDate, to: MAX_LOCAL_DATE }),
+  );
 }

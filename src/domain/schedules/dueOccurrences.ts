@@ -1,5 +1,4 @@
 import { addDays, type DateRange, type LocalDate } from '../time/localDate';
-import type { Timestamp } from '../time/timestamp';
 import { MINUTES_PER_DAY, toMinuteNumber, type WallClock } from './localDateTime';
 import type { Occurrence } from './occurrences';
 
@@ -25,7 +24,7 @@ function findFollowing(occurrences: Occurrence[], current: Occurrence): Occurren
 }
 
 /** An overdue occurrence lapses when the product's next one is nearer and its day has begun. */
-function isLateAt(occurrences: Occurrence[], occurrence: Occurrence, now: Timestamp): boolean {
+function isLateAt(occurrences: Occurrence[], occurrence: Occurrence, now: WallClock): boolean {
   if (occurrence.status !== 'overdue') return false;
   const following = findFollowing(occurrences, occurrence);
   if (following === undefined || following.localDate > now.localDate) return true;
@@ -35,7 +34,7 @@ function isLateAt(occurrences: Occurrence[], occurrence: Occurrence, now: Timest
   );
 }
 
-function isEarlyAt(occurrences: Occurrence[], occurrence: Occurrence, now: Timestamp): boolean {
+function isEarlyAt(occurrences: Occurrence[], occurrence: Occurrence, now: WallClock): boolean {
   if (occurrence.status !== 'upcoming') return false;
   const previous = occurrences
     .filter(({ scheduledFor }) => scheduledFor < occurrence.scheduledFor)
@@ -55,7 +54,7 @@ function groupByProduct(occurrences: Occurrence[]): Occurrence[][] {
 }
 
 /** Lists what the user still has to log at `now`: today's and each product's latest overdue. */
-export function selectDueOccurrences(occurrences: Occurrence[], now: Timestamp): Occurrence[] {
+export function selectDueOccurrences(occurrences: Occurrence[], now: WallClock): Occurrence[] {
   const lateOccurrences = new Set(
     groupByProduct(occurrences).flatMap((group) =>
       group.filter(
@@ -75,7 +74,7 @@ export function selectDueOccurrences(occurrences: Occurrence[], now: Timestamp):
  */
 export function matchOccurrence(
   occurrences: Occurrence[],
-  timestamp: Timestamp,
+  timestamp: WallClock,
 ): Occurrence | null {
   const getDistance = (occurrence: Occurrence): number => getDistanceMinutes(occurrence, timestamp);
   const sameDayCandidates = occurrences.filter(

@@ -122,7 +122,11 @@ export function listNextOccurrences(
   today: LocalDate,
   limit: number,
 ): Occurrence[] {
-  const closedCount = records.injectionIdsByOccurrenceId.size + records.skippedOccurrenceIds.size;
+  // An id begins with its date, so the comparison selects those from `today` on.
+  const closedCount = [
+    ...records.injectionIdsByOccurrenceId.keys(),
+    ...records.skippedOccurrenceIds,
+  ].filter((id) => id >= today).length;
   return listOccurrences(records, { from: today, to: MAX_LOCAL_DATE }, today, limit + closedCount)
     .filter(isOpen)
     .slice(0, limit);

@@ -3,7 +3,13 @@ import type { TypedDose } from '../doses/injection';
 import type { Packaging } from '../doses/product';
 import { scaleQuantity, subtractQuantity } from '../doses/quantities';
 import type { LocalDate } from '../time/localDate';
-import { listNextOccurrences, type Occurrence, type ScheduleRecords } from './occurrences';
+import { getDueRange, selectDueOccurrences } from './dueOccurrences';
+import {
+  listNextOccurrences,
+  listOccurrences,
+  type Occurrence,
+  type ScheduleRecords,
+} from './occurrences';
 
 /** Beyond this many doses, the forecast counts what is left but gives no date. */
 const MAX_FORECAST_DOSE_COUNT = 400;
@@ -45,16 +51,27 @@ function getOccurrenceLimit(product: StockedProduct, { versions }: ScheduleRecor
   return Math.min(Math.max(0, ...doseCounts) + 1, MAX_FORECAST_DOSE_COUNT);
 }
 
+/** Lists the overdue occurrences that Home asks for all of `today`, as if they were taken then. */
+function listLateOccurrences(records: ScheduleRecords, today: LocalDate): Occurrence[] {
+  const occurrences = listOccurrences(records, getDueRange(today), today);
+  return selectDueOccurrences(occurrences, { localDate: today, localTime: '23:59' })
+    .filter(({ status }) => status === 'overdue')
+    .map((occurrence) => ({ ...occurrence, localDate: today }));
+}
+
 /**
- * Deducts the open occurrences of one product's `records` from its stock. Returns null if there is
- * none, or if a dose does not convert to the product's unit.
+ * Deducts the late and the next occurrences of one product's `records` from its stock. Returns null
+ * if there is none, or if a dose does not convert to the product's unit.
  */
 export function forecastStock(
   product: StockedProduct,
   records: ScheduleRecords,
   today: LocalDate,
 ): StockForecast | null {
-  const occurrences = listNextOccurrences(records, today, getOccurrenceLimit(product, records));
+  const occurrences = [
+    ...listLateOccurrences(records, today),
+    ...listNextOccurrences(records, today, getOccurrenceLimit(product, records)),
+  ];
   let forecast: StockForecast | null = null;
   let quantity = product.quantityOnHand;
   let coveredCount = 0;

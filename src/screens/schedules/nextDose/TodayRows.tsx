@@ -6,7 +6,6 @@ import { Row, Stack } from '../../../components/Stack';
 import type { ProductOccurrence } from '../../../database/scheduleOverviewRepository';
 import { formatDose } from '../../../domain/doses/formatDose';
 import { SITES } from '../../../domain/doses/sites';
-import { describeOccurrenceTime } from '../../../domain/schedules/describeOccurrence';
 import { toOccurrenceId } from '../../../domain/schedules/occurrences';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useTime';
@@ -39,10 +38,11 @@ export function TodayRows({ due, closed }: TodayRowsProps): ReactElement | null 
   const shownClosed = closed.slice(0, shownCount - shownDue.length);
 
   function describeDetails(occurrence: DueDose): string {
-    const time = describeOccurrenceTime(occurrence, today, formatter);
-    const timeAndDose = `${time} · ${formatDose(formatter, occurrence)}`;
-    const { siteCode } = occurrence;
-    return siteCode ? `${timeAndDose}\n${SITES[siteCode].label}` : timeAndDose;
+    const { localDate, localTime, siteCode } = occurrence;
+    const timeText =
+      localDate === today ? formatter.formatTime(localTime) : formatter.formatDay(localDate, today);
+    const details = `${timeText} · ${formatDose(formatter, occurrence)}`;
+    return siteCode ? `${details}\n${SITES[siteCode].label}` : details;
   }
 
   return (
