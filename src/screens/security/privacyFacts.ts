@@ -65,12 +65,12 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'card',
         title: 'Subscription',
-        text: 'Apple or Google takes the payment. While you are signed in, the app checks the purchase reference with them through our server.',
+        text: 'Apple or Google takes the payment, and gets a code derived from your e-mail address to tie it to your account. While you are signed in, the app checks the purchase reference with them through our server.',
       },
       {
         icon: 'sparkles',
         title: 'Meal scanner and assistant',
-        text: 'After you agree, the one photo, or the messages of the current chat, go through our server to an AI provider. Our server checks your subscription and keeps neither. The provider gets no account details and nothing else from your journal.',
+        text: 'After you agree, the one photo, or the messages of the current chat, go through our server to an AI provider. Our server checks your subscription and keeps neither. The provider gets no account details and nothing else from your journal. Reporting a reply drafts an e-mail to us that quotes only that reply.',
       },
     ],
   },
