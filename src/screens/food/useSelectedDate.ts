@@ -9,8 +9,11 @@ import { useToday } from '../../hooks/useTime';
  */
 export function useSelectedDate(): [LocalDate, (localDate: LocalDate) => void] {
   const today = useToday();
-  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Food');
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
-  if (pastDate !== null && (!isCurrentTab || pastDate >= today)) setPastDate(null);
+  // Stays false while today is shown, so that a change of tab does not render the screen again.
+  const hasLeftPastDate = useNavigationState(
+    ({ routes, index }) => pastDate !== null && routes[index]?.name !== 'Food',
+  );
+  if (pastDate !== null && (hasLeftPastDate || pastDate >= today)) setPastDate(null);
   return [pastDate ?? today, setPastDate];
 }
