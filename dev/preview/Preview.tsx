@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import type { Services } from '../../src/services/services';
 import { createPreviewServices } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
+import { keepCoveredScreensLaidOut } from './keepCoveredScreensLaidOut';
 import { seedPreviewJournal } from './seedPreviewJournal';
 import { suppressClicksAfterDrags } from './suppressClicksAfterDrags';
 import { applyUrlConditions, readUrlParameter } from './urlParameters';
@@ -11,6 +12,7 @@ import { applyUrlConditions, readUrlParameter } from './urlParameters';
 async function startPreview(): Promise<Services> {
   applyUrlConditions();
   suppressClicksAfterDrags();
+  keepCoveredScreensLaidOut();
   const services = await createPreviewServices();
   const dayCount = readUrlParameter('demo');
   if (dayCount !== null) await seedPreviewJournal(services, Number(dayCount));
