@@ -20,7 +20,8 @@ function createConnection(
   function saveDatabase(): void {
     const start = performance.now();
     saveFile(database.export());
-    performance.measure(STAND_IN_MEASURE_NAME, { start });
+    // idb-keyval clones the bytes in a microtask, which precedes this one.
+    queueMicrotask(() => performance.measure(STAND_IN_MEASURE_NAME, { start }));
     // export() resets every PRAGMA.
     database.run('PRAGMA foreign_keys = ON');
   }
