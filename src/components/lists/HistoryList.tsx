@@ -1,9 +1,10 @@
-import { Fragment, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { groupByDay } from '../../domain/time/groupByDay';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { PagedRecords } from '../../hooks/usePagedQuery';
 import { useToday } from '../../hooks/useTime';
+import { ItemKeyContext } from './ItemKeyContext';
 import { ListCard } from './ListCard';
 import { VirtualList } from './VirtualList';
 
@@ -31,8 +32,11 @@ export function HistoryList<Item extends { id: string; localDate: LocalDate }>({
       onEndReached={loadMore}
       renderItem={(day) => (
         <ListCard label={formatter.formatDay(day.localDate, today)}>
-          {day.items.map((record) => (
-            <Fragment key={record.id}>{renderRow(record)}</Fragment>
+          {day.items.map((record, index) => (
+            // Keyed by index, so that scrolling recycles a row instead of mounting a new one.
+            <ItemKeyContext key={index} value={record.id}>
+              {renderRow(record)}
+            </ItemKeyContext>
           ))}
         </ListCard>
       )}

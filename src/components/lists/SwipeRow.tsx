@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useDeletion, type Deletion } from '../../hooks/useDeletion';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { ItemKeyContext } from './ItemKeyContext';
 
 interface SwipeRowProps {
   deletion: Deletion;
@@ -18,8 +19,13 @@ interface SwipeRowProps {
 export function SwipeRow({ deletion, isCard = false, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const confirmDeletion = useDeletion();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const itemKey = useContext(ItemKeyContext);
+  // A recycled row must not offer Delete for a record that the user did not swipe.
+  useEffect(() => swipeableRef.current?.reset(), [itemKey]);
   return (
     <Swipeable
+      ref={swipeableRef}
       friction={1.5}
       overshootRight={false}
       containerStyle={isCard && styles.cardContainer}

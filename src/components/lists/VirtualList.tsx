@@ -5,6 +5,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme/layout';
 import { useFocusedTabPress } from '../screen/useFocusedTabPress';
 import { Stack } from '../Stack';
+import { ItemKeyContext } from './ItemKeyContext';
 
 export interface VirtualListProps<Item> {
   items: Item[];
@@ -34,7 +35,11 @@ export function VirtualList<Item>({
       ref={listRef}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <ItemKeyContext value={getKey(item)}>
+          <View style={styles.item}>{renderItem(item)}</View>
+        </ItemKeyContext>
+      )}
       ListHeaderComponent={header && <Stack style={styles.item}>{header}</Stack>}
       ListFooterComponent={footer && <Stack style={styles.item}>{footer}</Stack>}
       ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
