@@ -4,7 +4,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 // Timers advance only while a test waits, so that no animation updates a view outside act().
-beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+beforeEach(
+  () => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+);
 configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(
