@@ -21,8 +21,8 @@ function getDoseRow(page: Page): Locator {
   return page.getByRole('button', { name: /^BPC-157, .* abdomen/ });
 }
 
-/** Swipes by touch, as on a phone: a mouse drag would end in a click on the row. */
-async function deleteBySwipe(page: Page, row: Locator): Promise<void> {
+/** Swipes by touch, as on a phone. */
+async function swipeLeft(page: Page, row: Locator): Promise<void> {
   const box = await row.boundingBox();
   if (box === null) throw new Error('The row to swipe is not visible.');
   const y = box.y + box.height / 2;
@@ -34,6 +34,10 @@ async function deleteBySwipe(page: Page, row: Locator): Promise<void> {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function deleteBySwipe(page: Page, row: Locator): Promise<void> {
+  await swipeLeft(page, row);
   await page.getByTestId('swipe-delete').filter({ visible: true }).click();
   await pressButton(page, 'Delete');
 }
@@ -96,4 +100,15 @@ test('a product deleted by a swipe keeps its history', async ({ page }) => {
   await expect(getVisibleText(page, 'No products yet')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(getDoseRow(page)).toBeVisible();
+});
+
+test('a swiped row closes when it is recycled for another dose', async ({ page }) => {
+  const getLeftEdge = async (): Promise<number | undefined> =>
+    (await getDoseRow(page).first().boundingBox())?.x;
+  await swipeLeft(page, getDoseRow(page));
+  await expect.poll(getLeftEdge).toBeLessThan(0);
+  await pressButton(page, 'Log dose');
+  await pressButton(page, 'Save dose');
+  await expect(getDoseRow(page)).toHaveCount(2);
+  await expect.poll(getLeftEdge).toBeGreaterThan(0);
 });
