@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
-import { hasLockTimedOut, type ClockReading } from '../domain/lock/hasLockTimedOut';
+import { hasLockTimedOut } from '../domain/lock/hasLockTimedOut';
+import type { ClockReading } from '../domain/time/clockReading';
 import type { CoreServices, LifecycleState } from '../services/coreServices';
+import { readClocks } from '../services/readClocks';
 import type { AuthenticationResult, SecurityServices } from '../services/security/securityServices';
 
 interface LockState {
@@ -22,18 +24,14 @@ export function createLockStore(
 ): LockStore {
   let backgroundStart: ClockReading | null = null;
 
-  function readClocks(): ClockReading {
-    return { wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
-  }
-
   return createStore<LockState>((set, get) => ({
     isLocked: isInitiallyLocked,
     isAuthenticating: false,
     lifecycleState: lifecycle.getState(),
     handleLifecycleChange(lifecycleState, isLockEnabled) {
-      if (lifecycleState === 'background') backgroundStart ??= readClocks();
+      if (lifecycleState === 'background') backgroundStart ??= readClocks(clock);
       if (lifecycleState === 'active' && backgroundStart) {
-        if (isLockEnabled && hasLockTimedOut(backgroundStart, readClocks()))
+        if (isLockEnabled && hasLockTimedOut(backgroundStart, readClocks(clock)))
           set({ isLocked: true });
         backgroundStart = null;
       }
@@ -51,7 +49,7 @@ export function createLockStore(
     },
     unlock() {
       // Android's passcode screen backgrounds the app. That time does not count toward the timeout.
-      backgroundStart = get().lifecycleState === 'background' ? readClocks() : null;
+      backgroundStart = get().lifecycleState === 'background' ? readClocks(clock) : null;
       set({ isLocked: false });
     },
   }));

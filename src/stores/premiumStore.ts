@@ -6,12 +6,12 @@ import {
   getPremiumStatus,
   hasPremium,
   isCacheStale,
-  type ClockReading,
   type EntitlementCache,
 } from '../domain/premium/entitlementCache';
 import { getErrorReason } from '../domain/premium/premiumError';
 import { clearPremiumData } from '../services/premium/clearPremiumData';
 import { loadCache, saveCache } from '../services/premium/entitlementStorage';
+import { readClocks } from '../services/readClocks';
 import type { Services } from '../services/services';
 
 /** `observeTime` runs once a minute. Later attempts wait for a foreground or a launch. */
@@ -48,10 +48,6 @@ export function createPremiumStore(services: Dependencies): PremiumStore {
   let appliedRevision = 0;
   let remainingRetryCount = 0;
 
-  function readClocks(): ClockReading {
-    return { wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
-  }
-
   return createStore<PremiumState>((set, get) => {
     function setCache(cache: EntitlementCache): void {
       set({ cache });
@@ -60,13 +56,13 @@ export function createPremiumStore(services: Dependencies): PremiumStore {
     }
 
     function updateAge(cache: EntitlementCache | null): void {
-      if (cache) setCache(advanceCache(cache, readClocks()));
+      if (cache) setCache(advanceCache(cache, readClocks(clock)));
     }
 
     function applyEntitlement(entitlement: Entitlement, revision: number): void {
       if (revision < appliedRevision) return;
       appliedRevision = revision;
-      setCache(createCache(entitlement, readClocks()));
+      setCache(createCache(entitlement, readClocks(clock)));
     }
 
     return {

@@ -1,9 +1,6 @@
-const LOCK_TIMEOUT_MS = 60_000;
+import type { ClockReading } from '../time/clockReading';
 
-export interface ClockReading {
-  wallTime: number;
-  monotonicTime: number;
-}
+const LOCK_TIMEOUT_MS = 60_000;
 
 /**
  * Neither clock suffices alone: the user can set the wall clock, and the monotonic clock may pause

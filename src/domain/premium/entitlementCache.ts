@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { entitlementSchema, isEntitled, type Entitlement } from '../../../functions/src/contract';
+import { clockReadingSchema, type ClockReading } from '../time/clockReading';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/localDate';
 
 const PREMIUM_SYNC_INTERVAL_MS = 6 * MS_PER_HOUR;
 /** Short, so that a renewal or a completed pending payment takes effect on the next foreground. */
 const FREE_SYNC_INTERVAL_MS = MS_PER_MINUTE;
-
-const clockReadingSchema = z.object({ wallTime: z.number(), monotonicTime: z.number() });
-export type ClockReading = z.infer<typeof clockReadingSchema>;
 
 export const entitlementCacheSchema = z.object({
   entitlement: entitlementSchema,
