@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '../../components/lists/ListCard';
 import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
 import { ValueText } from '../../components/ValueText';
+import { getExtent } from '../../domain/charts/valueScale';
 import type { ImportPlan } from '../../domain/import/planImport';
 import type { ImportKind } from '../../domain/import/validateEntries';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,8 +21,7 @@ function formatRange(
   unit: string,
 ): string | undefined {
   if (values.length === 0) return undefined;
-  const min = formatValue(values.reduce((first, second) => Math.min(first, second)));
-  const max = formatValue(values.reduce((first, second) => Math.max(first, second)));
+  const [min, max] = getExtent(values).map((value) => formatValue(value));
   return `${min === max ? min : `${min} to ${max}`} ${unit}`;
 }
 
