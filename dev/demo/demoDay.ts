@@ -4,6 +4,7 @@ import {
   MS_PER_MINUTE,
   type LocalDate,
 } from '../../src/domain/time/localDate';
+import { toMinuteOfDay } from '../../src/domain/time/minuteOfDay';
 import { createTimestamp, type LocalTime, type Timestamp } from '../../src/domain/time/timestamp';
 
 export interface DemoOptions {
@@ -26,10 +27,6 @@ export interface DemoDay {
 
 const NOON_MINUTE = 12 * 60;
 
-export function toLocalTime(minuteOfDay: number): LocalTime {
-  return new Date(minuteOfDay * MS_PER_MINUTE).toISOString().slice(11, 16);
-}
-
 export function listDemoDays({ now, timeZone, dayCount }: DemoOptions): DemoDay[] {
   return listDates(getTrailingRange(now.localDate, dayCount)).map((localDate, index) => {
     const daysAgo = dayCount - 1 - index;
@@ -41,7 +38,7 @@ export function listDemoDays({ now, timeZone, dayCount }: DemoOptions): DemoDay[
       daysAgo,
       daysSinceWeeklyDose: (7 - (daysAgo % 7)) % 7,
       getTimestamp(localTime) {
-        const minuteOfDay = Number(localTime.slice(0, 2)) * 60 + Number(localTime.slice(3));
+        const minuteOfDay = toMinuteOfDay(localTime);
         return { at: noon.at + (minuteOfDay - NOON_MINUTE) * MS_PER_MINUTE, localDate, localTime };
       },
     };

@@ -1,5 +1,6 @@
 import type { Meal, WaterLog } from '../../src/database/schema/food';
-import { toLocalTime, type DemoDay } from './demoDay';
+import { toLocalTime } from '../../src/domain/time/minuteOfDay';
+import type { DemoDay } from './demoDay';
 import type { Random } from './random';
 
 type Dish = [name: string, proteinG: number, carbsG: number, fatG: number];

@@ -3,10 +3,10 @@ import type { BodyMetric, SleepLog } from '../../src/database/schema/progress';
 import type { SideEffect } from '../../src/database/schema/sideEffects';
 import { roundTo } from '../../src/domain/numbers/roundTo';
 import { addDays, MS_PER_MINUTE } from '../../src/domain/time/localDate';
-import { toLocalTime, type DemoDay } from './demoDay';
+import { toLocalTime } from '../../src/domain/time/minuteOfDay';
+import type { DemoDay } from './demoDay';
 import type { Random } from './random';
 
-const MINUTES_PER_DAY = 24 * 60;
 const MEAN_SLEEP_MIN = 435;
 
 function toRating(value: number): number {
@@ -23,7 +23,7 @@ export function createDemoSleepLog(day: DemoDay, random: Random): SleepLog {
     ...wake,
     bedAt: wake.at - durationMin * MS_PER_MINUTE,
     bedLocalDate: addDays(day.localDate, bedMinute < 0 ? -1 : 0),
-    bedLocalTime: toLocalTime((bedMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY),
+    bedLocalTime: toLocalTime(bedMinute),
     durationMin,
     quality: toRating(random.drawNormal(3.7, 0.8)),
   };

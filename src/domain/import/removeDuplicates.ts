@@ -1,4 +1,5 @@
 import type { LocalDate } from '../time/localDate';
+import { toMinuteOfDay } from '../time/minuteOfDay';
 import type { LocalTime } from '../time/timestamp';
 import type { Candidate } from './validateEntries';
 
@@ -9,10 +10,6 @@ export interface WallClock {
 
 /** An event that is logged in two apps rarely has the same minute in both. */
 const TIME_TOLERANCE_MIN = 60;
-
-function toMinuteOfDay({ localTime }: WallClock): number {
-  return Number(localTime.slice(0, 2)) * 60 + Number(localTime.slice(3));
-}
 
 /**
  * Returns the values of the candidates that are not in `savedRecords`. A saved record matches at
@@ -35,8 +32,8 @@ export function removeDuplicates<Saved extends WallClock, Values extends WallClo
     const dayRecords = unmatchedByDate.get(values.localDate) ?? [];
     const index = dayRecords.findIndex(
       (saved) =>
-        Math.abs(toMinuteOfDay(saved) - toMinuteOfDay(values)) <= toleranceMin &&
-        isSameValue(values, saved),
+        Math.abs(toMinuteOfDay(saved.localTime) - toMinuteOfDay(values.localTime)) <=
+          toleranceMin && isSameValue(values, saved),
     );
     if (index >= 0) dayRecords.splice(index, 1);
     return index >= 0;

@@ -1,11 +1,7 @@
 import type { Formatter } from '../format/formatter';
 import { addDays } from '../time/localDate';
-import {
-  fromMinuteNumber,
-  MINUTES_PER_DAY,
-  splitLocalDateTime,
-  toMinuteNumber,
-} from './localDateTime';
+import { MINUTES_PER_DAY } from '../time/minuteOfDay';
+import { fromMinuteNumber, splitLocalDateTime, toMinuteNumber } from './localDateTime';
 import type { Recurrence, ScheduleRule } from './scheduleRule';
 
 const REFERENCE_SUNDAY = '1970-01-04';

@@ -1,5 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from '../time/localDate';
-import { MINUTES_PER_DAY, toMinuteNumber, type WallClock } from './localDateTime';
+import { MINUTES_PER_DAY } from '../time/minuteOfDay';
+import { toMinuteNumber, type WallClock } from './localDateTime';
 import type { Occurrence } from './occurrences';
 
 const MAX_OVERDUE_DAYS = 14;

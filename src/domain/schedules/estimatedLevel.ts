@@ -1,7 +1,8 @@
 import type { Point } from '../charts/chartDescription';
 import { addDays, toDayNumber, type DateRange } from '../time/localDate';
+import { MINUTES_PER_DAY } from '../time/minuteOfDay';
 import type { Timestamp } from '../time/timestamp';
-import { MINUTES_PER_DAY, toMinuteNumber, type WallClock } from './localDateTime';
+import { toMinuteNumber, type WallClock } from './localDateTime';
 
 const HOURS_PER_DAY = 24;
 /** After this many half-lives, less than 0.01% of a dose remains. */

@@ -1,10 +1,6 @@
 import { getWeekday, toDayNumber, type DateRange } from '../time/localDate';
-import {
-  fromMinuteNumber,
-  MINUTES_PER_DAY,
-  toMinuteNumber,
-  type LocalDateTime,
-} from './localDateTime';
+import { MINUTES_PER_DAY } from '../time/minuteOfDay';
+import { fromMinuteNumber, toMinuteNumber, type LocalDateTime } from './localDateTime';
 import type { Cycle, ScheduleRule } from './scheduleRule';
 
 const DAYS_PER_WEEK = 7;

@@ -1,7 +1,6 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from '../time/localDate';
+import { MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from '../time/minuteOfDay';
 import type { LocalTime } from '../time/timestamp';
 
-const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY;
 
 export interface SleepTimes {
@@ -14,12 +13,12 @@ function averageClockTimes(times: LocalTime[]): LocalTime {
   let sineSum = 0;
   let cosineSum = 0;
   for (const time of times) {
-    const angle = (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * RADIANS_PER_MINUTE;
+    const angle = toMinuteOfDay(time) * RADIANS_PER_MINUTE;
     sineSum += Math.sin(angle);
     cosineSum += Math.cos(angle);
   }
   const minute = Math.round(Math.atan2(sineSum, cosineSum) / RADIANS_PER_MINUTE);
-  return new Date((minute + MINUTES_PER_DAY) * MS_PER_MINUTE).toISOString().slice(11, 16);
+  return toLocalTime(minute);
 }
 
 export function averageSleepTimes(nights: SleepTimes[]): SleepTimes | null {
